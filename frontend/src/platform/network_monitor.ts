@@ -1,0 +1,4 @@
+export interface NetworkMonitor {
+  /** Calls `listener` when connectivity changes. Returns the unsubscribe function. */
+  subscribe(listener: (isConnected: boolean) => void): () => void
+}

@@ -1,0 +1,6 @@
+/** Encrypted storage for small values, readable by background tasks after the first unlock. */
+export interface SecretStore {
+  getSecret(key: string): Promise<string | null>
+  setSecret(key: string, value: string): Promise<void>
+  deleteSecret(key: string): Promise<void>
+}
