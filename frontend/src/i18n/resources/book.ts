@@ -1,0 +1,6 @@
+import { defineTranslations } from '../define_translations'
+
+export const book = defineTranslations({
+  es: {},
+  en: {}
+})

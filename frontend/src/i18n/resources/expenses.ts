@@ -1,0 +1,6 @@
+import { defineTranslations } from '../define_translations'
+
+export const expenses = defineTranslations({
+  es: {},
+  en: {}
+})

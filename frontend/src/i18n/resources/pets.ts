@@ -1,0 +1,6 @@
+import { defineTranslations } from '../define_translations'
+
+export const pets = defineTranslations({
+  es: {},
+  en: {}
+})

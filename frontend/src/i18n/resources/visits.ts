@@ -1,0 +1,6 @@
+import { defineTranslations } from '../define_translations'
+
+export const visits = defineTranslations({
+  es: {},
+  en: {}
+})
