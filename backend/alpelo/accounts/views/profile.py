@@ -1,0 +1,24 @@
+from drf_spectacular.utils import extend_schema
+from rest_framework.permissions import IsAuthenticated
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from alpelo.accounts.authentication import get_user
+from alpelo.accounts.serializers import AccountSerializer, ProfileSerializer, UserSerializer
+from alpelo.accounts.services import update_profile
+from alpelo.core.validation import validate_body
+
+
+class ProfileView(APIView):
+    permission_classes = (IsAuthenticated,)
+
+    @extend_schema(responses=AccountSerializer)
+    def get(self, request: Request) -> Response:
+        user = get_user(request)
+        return Response(AccountSerializer({"user": user, "household_ids": []}).data)
+
+    @extend_schema(request=ProfileSerializer, responses=UserSerializer)
+    def patch(self, request: Request) -> Response:
+        changes = validate_body(ProfileSerializer, request, partial=True)
+        return Response(UserSerializer(update_profile(user=get_user(request), **changes)).data)

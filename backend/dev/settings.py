@@ -1,0 +1,21 @@
+"""Development settings: plain HTTP, any host, and CORS for the browser preview."""
+
+import dev.environment  # noqa: F401  # isort: skip
+from config.settings import *
+from config.settings import INSTALLED_APPS, MIDDLEWARE
+
+ALLOWED_HOSTS = ["*"]
+SECURE_SSL_REDIRECT = False
+ROOT_URLCONF = "dev.urls"
+
+INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]
+MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
+CORS_ALLOW_ALL_ORIGINS = True
+CORS_ALLOW_HEADERS = [
+    "authorization",
+    "content-type",
+    "idempotency-key",
+    "if-none-match",
+    "x-app-version",
+]
+CORS_EXPOSE_HEADERS = ["content-disposition", "etag", "retry-after"]

@@ -1,0 +1,7 @@
+from django.urls import include, path
+
+from config.urls import handler400, handler404, handler500
+
+__all__ = ["handler400", "handler404", "handler500", "urlpatterns"]
+
+urlpatterns = [path("", include("config.urls"))]

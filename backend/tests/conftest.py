@@ -1,0 +1,37 @@
+from collections.abc import Iterator
+from pathlib import Path
+
+import pytest
+from django.utils import translation
+from pytest_django import Settings
+from rest_framework.test import APIClient
+
+from alpelo.accounts.models import User
+from tests.accounts.factories import create_client, create_user
+
+
+@pytest.fixture(autouse=True)
+def isolate_media_root(settings: Settings, tmp_path: Path) -> None:
+    settings.MEDIA_ROOT = str(tmp_path / "media")
+
+
+@pytest.fixture(autouse=True)
+def reset_language() -> Iterator[None]:
+    """A request leaves its language active in the test's thread."""
+    yield
+    translation.deactivate()
+
+
+@pytest.fixture
+def user(db: None) -> User:
+    return create_user()
+
+
+@pytest.fixture
+def user_client(user: User) -> APIClient:
+    return create_client(user)
+
+
+@pytest.fixture
+def anonymous_client(db: None) -> APIClient:
+    return create_client()
