@@ -14,7 +14,10 @@ import type { TableFactory } from './table'
 type ViewName = 'DateTimePicker' | 'CameraView' | 'QrScannerView' | 'PdfView'
 
 /** The stand-ins that tests and the browser preview share. None imports React Native. */
-export interface FakeServices extends Omit<DeviceServices, ViewName | 'mediaPicker' | 'imageEditor'> {
+export interface FakeServices extends Omit<
+  DeviceServices,
+  ViewName | 'mediaPicker' | 'imageEditor'
+> {
   calls: DeviceCalls
   network: FakeNetwork
   notifications: FakeNotifications
@@ -54,7 +57,8 @@ export function createFakeServices(environment: FakeEnvironment): FakeServices {
     camera: {
       getPermission: async () => script.cameraPermission,
       async requestPermission() {
-        if (script.cameraPermission === 'undetermined') script.cameraPermission = script.promptAnswer
+        if (script.cameraPermission === 'undetermined')
+          script.cameraPermission = script.promptAnswer
         return script.cameraPermission
       }
     },

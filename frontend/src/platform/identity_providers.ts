@@ -11,8 +11,7 @@ export interface IdentityCredential {
 }
 
 export type IdentityResult =
-  | { status: 'signed_in'; credential: IdentityCredential }
-  | { status: 'cancelled' }
+  { status: 'signed_in'; credential: IdentityCredential } | { status: 'cancelled' }
 
 export interface AppleButtonProps {
   onPress: () => void

@@ -5,9 +5,7 @@ export interface LocalImage {
 }
 
 export type PickResult<Value> =
-  | { status: 'picked'; value: Value }
-  | { status: 'cancelled' }
-  | { status: 'permission_denied' }
+  { status: 'picked'; value: Value } | { status: 'cancelled' } | { status: 'permission_denied' }
 
 export interface PickedFile {
   uri: string

@@ -1,0 +1,15 @@
+import type { DeviceScript } from './device_script'
+import type { FakeServices } from './fake_services'
+
+export interface PreviewDevice extends FakeServices {
+  script: DeviceScript
+}
+
+declare global {
+  interface Window {
+    /** Set it before the page loads to override the default script. */
+    initialDeviceScript?: Partial<DeviceScript>
+    /** The preview's stand-ins, for end-to-end tests and the browser console. */
+    previewDevice: PreviewDevice
+  }
+}

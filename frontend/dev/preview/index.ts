@@ -1,0 +1,25 @@
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web'
+
+import { isWideWindow, showPhoneFrame } from './phone_frame'
+
+function loadModuleScript(src: string): Promise<unknown> {
+  return new Promise((onload, onerror) => {
+    document.head.append(
+      Object.assign(document.createElement('script'), { type: 'module', src, onload, onerror })
+    )
+  })
+}
+
+/** Skia must load before the app's modules. PDF.js loads now so that it also works offline. */
+async function startPreview(): Promise<void> {
+  await Promise.all([
+    LoadSkiaWeb({ locateFile: (fileName: string) => `/${fileName}` }),
+    loadModuleScript('/pdf.min.mjs'),
+    loadModuleScript('/pdf.worker.min.mjs')
+  ])
+  const { mountApp } = await import('./mount_app')
+  mountApp()
+}
+
+if (isWideWindow()) showPhoneFrame()
+else void startPreview()

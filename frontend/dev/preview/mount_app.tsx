@@ -1,0 +1,14 @@
+import { registerRootComponent } from 'expo'
+
+import { App } from '@/app/app'
+
+import { version as appVersion } from '../../package.json'
+import { createBrowserDevice } from '../fakes/browser/browser_device'
+
+export function mountApp(): void {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? `http://${location.hostname}:8000`
+  const config = { apiUrl, appVersion }
+  const device = createBrowserDevice(apiUrl, window.initialDeviceScript)
+  window.previewDevice = device
+  registerRootComponent(() => <App device={device} config={config} />)
+}
