@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from alpelo.catalog.views import CatalogView
+
+urlpatterns = [path("catalog", CatalogView.as_view())]

@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from alpelo.clinics.views import ClinicViewSet
+from alpelo.sync.viewsets import create_router
 
-urlpatterns: list[URLPattern] = []
+router = create_router()
+router.register("clinics", ClinicViewSet)
+
+urlpatterns = router.urls

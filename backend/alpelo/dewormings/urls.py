@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from alpelo.dewormings.views import DewormingViewSet
+from alpelo.sync.viewsets import create_router
 
-urlpatterns: list[URLPattern] = []
+router = create_router()
+router.register("dewormings", DewormingViewSet)
+
+urlpatterns = router.urls

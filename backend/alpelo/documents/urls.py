@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from alpelo.documents.views import DocumentViewSet
+from alpelo.sync.viewsets import create_router
 
-urlpatterns: list[URLPattern] = []
+router = create_router()
+router.register("documents", DocumentViewSet)
+
+urlpatterns = router.urls

@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from alpelo.expenses.views import ExpenseViewSet
+from alpelo.sync.viewsets import create_router
 
-urlpatterns: list[URLPattern] = []
+router = create_router()
+router.register("expenses", ExpenseViewSet)
+
+urlpatterns = router.urls

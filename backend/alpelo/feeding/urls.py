@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from alpelo.feeding.views import FeedingSlotViewSet
+from alpelo.sync.viewsets import create_router
 
-urlpatterns: list[URLPattern] = []
+router = create_router()
+router.register("feeding-slots", FeedingSlotViewSet)
+
+urlpatterns = router.urls

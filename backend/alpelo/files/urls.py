@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from alpelo.files.views import FileDownloadView, FileUploadView
+
+urlpatterns = [
+    path("files", FileUploadView.as_view()),
+    path("files/<uuid:key>", FileDownloadView.as_view()),
+]

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from alpelo.households.views import HouseholdViewSet, MembershipViewSet
+from alpelo.sync.viewsets import create_router
 
-urlpatterns: list[URLPattern] = []
+router = create_router()
+router.register("households", HouseholdViewSet)
+router.register("memberships", MembershipViewSet)
+
+urlpatterns = router.urls

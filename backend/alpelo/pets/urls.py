@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from alpelo.pets.views import PetViewSet
+from alpelo.sync.viewsets import create_router
 
-urlpatterns: list[URLPattern] = []
+router = create_router()
+router.register("pets", PetViewSet)
+
+urlpatterns = router.urls

@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from alpelo.sync.viewsets import create_router
+from alpelo.vaccines.views import VaccineViewSet
 
-urlpatterns: list[URLPattern] = []
+router = create_router()
+router.register("vaccines", VaccineViewSet)
+
+urlpatterns = router.urls

@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from alpelo.sync.viewsets import create_router
+from alpelo.visits.views import VisitViewSet
 
-urlpatterns: list[URLPattern] = []
+router = create_router()
+router.register("visits", VisitViewSet)
+
+urlpatterns = router.urls

@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from alpelo.sync.viewsets import create_router
+from alpelo.weights.views import WeightViewSet
 
-urlpatterns: list[URLPattern] = []
+router = create_router()
+router.register("weights", WeightViewSet)
+
+urlpatterns = router.urls

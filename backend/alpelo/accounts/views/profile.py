@@ -8,6 +8,7 @@ from alpelo.accounts.authentication import get_user
 from alpelo.accounts.serializers import AccountSerializer, ProfileSerializer, UserSerializer
 from alpelo.accounts.services import update_profile
 from alpelo.core.validation import validate_body
+from alpelo.households.access import get_household_ids
 
 
 class ProfileView(APIView):
@@ -16,7 +17,8 @@ class ProfileView(APIView):
     @extend_schema(responses=AccountSerializer)
     def get(self, request: Request) -> Response:
         user = get_user(request)
-        return Response(AccountSerializer({"user": user, "household_ids": []}).data)
+        account = {"user": user, "household_ids": get_household_ids(user=user)}
+        return Response(AccountSerializer(account).data)
 
     @extend_schema(request=ProfileSerializer, responses=UserSerializer)
     def patch(self, request: Request) -> Response:

@@ -1,0 +1,94 @@
+"""Determines what an upload really is, whatever its name and declared type say."""
+
+import io
+from dataclasses import dataclass
+
+import pikepdf
+from django.utils.translation import gettext as _
+from PIL import Image, ImageOps
+
+from alpelo.core.errors import ApiError
+from alpelo.files.models import ContentType
+
+MAX_IMAGE_MEGAPIXELS = 50
+IMAGE_QUALITY = 90
+# Readers accept a PDF whose header and end marker are within this distance of the file's ends.
+PDF_MARKER_RANGE_BYTES = 1024
+
+
+@dataclass(frozen=True)
+class InspectedFile:
+    content: bytes
+    content_type: ContentType
+    pages: int | None
+
+
+def inspect_upload(*, content: bytes) -> InspectedFile:
+    """Return the file to store, or raise 400 with the cause."""
+    if not content:
+        raise _build_error("file_empty", _("The file is empty."))
+    if content.startswith(b"\xff\xd8\xff"):
+        return _clean_image(content, ContentType.JPEG)
+    if content.startswith(b"\x89PNG"):
+        return _clean_image(content, ContentType.PNG)
+    if content.startswith(b"RIFF") and content[8:12] == b"WEBP":
+        return _clean_image(content, ContentType.WEBP)
+    if b"%PDF-" in content[:PDF_MARKER_RANGE_BYTES]:
+        return InspectedFile(content, ContentType.PDF, _count_pdf_pages(content))
+    raise _build_error(
+        "file_type_unsupported", _("The file must be a PDF or a JPEG, PNG or WebP photo.")
+    )
+
+
+def _clean_image(content: bytes, content_type: ContentType) -> InspectedFile:
+    """Rotate the image upright and encode it again without its metadata, such as its location."""
+    image_format = content_type.name
+    output = io.BytesIO()
+    try:
+        with Image.open(io.BytesIO(content), formats=[image_format]) as image:
+            if image.width * image.height > MAX_IMAGE_MEGAPIXELS * 1_000_000:
+                raise _build_image_too_large_error()
+            ImageOps.exif_transpose(image, in_place=True)
+            image.info = {
+                name: value
+                for name, value in image.info.items()
+                if name in {"icc_profile", "transparency"}
+            }
+            image.save(output, image_format, quality=IMAGE_QUALITY, **image.info)
+    except Image.DecompressionBombError:
+        raise _build_image_too_large_error() from None
+    except (OSError, SyntaxError, ValueError):
+        raise _build_damaged_error() from None
+    return InspectedFile(output.getvalue(), content_type, pages=None)
+
+
+def _count_pdf_pages(content: bytes) -> int | None:
+    """Return None for a PDF that needs a password."""
+    # pikepdf repairs some truncated files by dropping their last pages.
+    if b"%%EOF" not in content.rstrip(b"\0 \r\n")[-PDF_MARKER_RANGE_BYTES:]:
+        raise _build_damaged_error()
+    try:
+        with pikepdf.open(io.BytesIO(content)) as pdf:
+            page_count = len(pdf.pages)
+    except pikepdf.PasswordError:
+        return None
+    except pikepdf.PdfError:
+        raise _build_damaged_error() from None
+    if page_count == 0:
+        raise _build_error("file_empty", _("The PDF has no pages."))
+    return page_count
+
+
+def _build_damaged_error() -> ApiError:
+    return _build_error(
+        "file_damaged", _("The file is incomplete or damaged. Download or scan it again.")
+    )
+
+
+def _build_image_too_large_error() -> ApiError:
+    message = _("The photo has more than %(count)d megapixels.") % {"count": MAX_IMAGE_MEGAPIXELS}
+    return _build_error("image_too_large", message)
+
+
+def _build_error(code: str, message: str) -> ApiError:
+    return ApiError(status=400, code=code, message=message)

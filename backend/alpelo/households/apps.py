@@ -1,0 +1,8 @@
+from django.apps import AppConfig
+
+
+class HouseholdsConfig(AppConfig):
+    name = "alpelo.households"
+
+    def ready(self) -> None:
+        from alpelo.households import receivers  # noqa: F401

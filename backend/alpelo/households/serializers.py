@@ -1,0 +1,39 @@
+from datetime import datetime
+
+from django.utils import timezone
+from django.utils.translation import gettext_lazy as _
+from rest_framework import serializers
+
+from alpelo.households.models import Household, Membership
+from alpelo.sync.fields import validate_time_zone_name
+from alpelo.sync.serializers import RECORD_FIELDS, RecordSerializer
+
+
+class HouseholdSerializer(RecordSerializer[Household]):
+    household_id = serializers.UUIDField(source="id", read_only=True)
+    owner_id = serializers.UUIDField(read_only=True)
+    country = serializers.RegexField(
+        r"^[A-Z]{2}$", required=False, error_messages={"invalid": _("Choose a country.")}
+    )
+    time_zone = serializers.CharField(required=False, validators=[validate_time_zone_name])
+
+    class Meta:
+        model = Household
+        read_only_fields = ("plan", "plan_expires_at", "needs_pet_selection", "theme", "decoration")
+        fields = (*RECORD_FIELDS, "name", "country", "time_zone", "owner_id", *read_only_fields)
+
+
+class MembershipSerializer(RecordSerializer[Membership]):
+    id = serializers.UUIDField(read_only=True)
+    household_id = serializers.UUIDField(read_only=True)
+    user_id = serializers.UUIDField(read_only=True)
+
+    class Meta:
+        model = Membership
+        read_only_fields = ("display_name", "joined_at")
+        fields = (*RECORD_FIELDS, "user_id", "role", "ends_at", *read_only_fields)
+
+    def validate_ends_at(self, ends_at: datetime | None) -> datetime | None:
+        if ends_at is not None and ends_at <= timezone.now():
+            raise serializers.ValidationError(_("The end date must be in the future."))
+        return ends_at

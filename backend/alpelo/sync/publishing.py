@@ -1,0 +1,35 @@
+"""Notifies the sockets of `LiveConsumer` after the current transaction commits."""
+
+from uuid import UUID
+
+from asgiref.sync import async_to_sync
+from channels.layers import get_channel_layer
+from django.db import transaction
+
+
+def get_household_group(household_id: UUID) -> str:
+    return f"household.{household_id}"
+
+
+def get_user_group(user_id: UUID) -> str:
+    return f"user.{user_id}"
+
+
+def publish_household_change(*, household_id: UUID, version: int) -> None:
+    _send_on_commit(
+        get_household_group(household_id),
+        {"type": "household.changed", "household_id": str(household_id), "version": version},
+    )
+
+
+def publish_access_change(*, user_id: UUID) -> None:
+    """Make the user's sockets check their session and memberships again."""
+    _send_on_commit(get_user_group(user_id), {"type": "access.changed"})
+
+
+def _send_on_commit(group: str, event: dict[str, str | int]) -> None:
+    def send_event() -> None:
+        async_to_sync(get_channel_layer().group_send)(group, event)
+
+    # With `robust`, a Redis failure is logged and the committed write still succeeds.
+    transaction.on_commit(send_event, robust=True)

@@ -1,0 +1,48 @@
+from typing import Any
+from uuid import UUID
+
+from drf_spectacular.utils import OpenApiParameter, extend_schema
+from rest_framework import serializers
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from alpelo.accounts.authentication import get_user
+from alpelo.households.access import get_membership
+from alpelo.sync.pages import ResetReason, build_sync_page
+from alpelo.sync.record_types import RECORD_SERIALIZERS
+from alpelo.sync.viewsets import parse_uuid
+
+
+class SyncChangesSerializer(serializers.Serializer[Any]):
+    """The changed rows by record type. A type without changes is absent."""
+
+    def get_fields(self) -> dict[str, serializers.Field[Any, Any, Any, Any]]:
+        return {
+            record_type: serializer_class(many=True, required=False)
+            for record_type, serializer_class in RECORD_SERIALIZERS.items()
+        }
+
+
+class SyncPageSerializer(serializers.Serializer[Any]):
+    cursor = serializers.CharField()
+    has_more = serializers.BooleanField()
+    reset_reason = serializers.ChoiceField(ResetReason.choices, allow_null=True)
+    changes = SyncChangesSerializer()
+
+
+class SyncView(APIView):
+    @extend_schema(
+        operation_id="sync_retrieve",
+        parameters=[
+            OpenApiParameter("household_id", UUID, required=True),
+            OpenApiParameter("since", str, description="The `cursor` of the previous page."),
+        ],
+        responses=SyncPageSerializer,
+    )
+    def get(self, request: Request) -> Response:
+        query = request.query_params
+        household_id = parse_uuid(field="household_id", value=query.get("household_id"))
+        member = get_membership(user=get_user(request), household_id=household_id)
+        page = build_sync_page(household=member.household, cursor=query.get("since"))
+        return Response(page)
