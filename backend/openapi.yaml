@@ -46,6 +46,830 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /catalog:
+    get:
+      operationId: catalog_retrieve
+      description: An endpoint that needs no session and ignores the Authorization
+        header.
+      tags:
+      - catalog
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Catalog'
+          description: ''
+        '304':
+          description: No response body
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /clinics:
+    post:
+      operationId: clinics_create
+      description: All four routes, for a record whose POST names its household.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A request with a key that was already applied only returns the
+          current row.
+      tags:
+      - clinics
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClinicRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Clinic'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /clinics/{id}:
+    patch:
+      operationId: clinics_partial_update
+      description: All four routes, for a record whose POST names its household.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A request with a key that was already applied only returns the
+          current row.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clinics
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedClinicRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Clinic'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: clinics_destroy
+      description: All four routes, for a record whose POST names its household.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A request with a key that was already applied only returns the
+          current row.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clinics
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Clinic'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /clinics/{id}/restore:
+    post:
+      operationId: clinics_restore_create
+      description: All four routes, for a record whose POST names its household.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A request with a key that was already applied only returns the
+          current row.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clinics
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Clinic'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /dewormings:
+    post:
+      operationId: dewormings_create
+      description: All four routes, for a record whose POST names its pet. An inactive
+        pet is read-only.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A request with a key that was already applied only returns the
+          current row.
+      tags:
+      - dewormings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DewormingRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Deworming'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /dewormings/{id}:
+    patch:
+      operationId: dewormings_partial_update
+      description: All four routes, for a record whose POST names its pet. An inactive
+        pet is read-only.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A request with a key that was already applied only returns the
+          current row.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dewormings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedDewormingRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Deworming'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: dewormings_destroy
+      description: All four routes, for a record whose POST names its pet. An inactive
+        pet is read-only.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A request with a key that was already applied only returns the
+          current row.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dewormings
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Deworming'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /dewormings/{id}/restore:
+    post:
+      operationId: dewormings_restore_create
+      description: All four routes, for a record whose POST names its pet. An inactive
+        pet is read-only.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A request with a key that was already applied only returns the
+          current row.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dewormings
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Deworming'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /documents:
+    post:
+      operationId: documents_create
+      description: All four routes, for a record whose POST names its pet. An inactive
+        pet is read-only.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A request with a key that was already applied only returns the
+          current row.
+      tags:
+      - documents
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DocumentRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Document'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /documents/{id}:
+    patch:
+      operationId: documents_partial_update
+      description: All four routes, for a record whose POST names its pet. An inactive
+        pet is read-only.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A request with a key that was already applied only returns the
+          current row.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedDocumentRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Document'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: documents_destroy
+      description: All four routes, for a record whose POST names its pet. An inactive
+        pet is read-only.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A request with a key that was already applied only returns the
+          current row.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Document'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /documents/{id}/restore:
+    post:
+      operationId: documents_restore_create
+      description: All four routes, for a record whose POST names its pet. An inactive
+        pet is read-only.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A request with a key that was already applied only returns the
+          current row.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Document'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /expenses:
+    post:
+      operationId: expenses_create
+      description: All four routes, for a record whose POST names its pet. An inactive
+        pet is read-only.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A request with a key that was already applied only returns the
+          current row.
+      tags:
+      - expenses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ExpenseRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Expense'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /expenses/{id}:
+    patch:
+      operationId: expenses_partial_update
+      description: All four routes, for a record whose POST names its pet. An inactive
+        pet is read-only.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A request with a key that was already applied only returns the
+          current row.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - expenses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedExpenseRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Expense'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: expenses_destroy
+      description: All four routes, for a record whose POST names its pet. An inactive
+        pet is read-only.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A request with a key that was already applied only returns the
+          current row.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - expenses
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Expense'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /expenses/{id}/restore:
+    post:
+      operationId: expenses_restore_create
+      description: All four routes, for a record whose POST names its pet. An inactive
+        pet is read-only.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A request with a key that was already applied only returns the
+          current row.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - expenses
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Expense'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /feeding-slots:
+    post:
+      operationId: feeding_slots_create
+      description: All four routes, for a record whose POST names its pet. An inactive
+        pet is read-only.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A request with a key that was already applied only returns the
+          current row.
+      tags:
+      - feeding-slots
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FeedingSlotRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FeedingSlot'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /feeding-slots/{id}:
+    patch:
+      operationId: feeding_slots_partial_update
+      description: All four routes, for a record whose POST names its pet. An inactive
+        pet is read-only.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A request with a key that was already applied only returns the
+          current row.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - feeding-slots
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedFeedingSlotRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FeedingSlot'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: feeding_slots_destroy
+      description: All four routes, for a record whose POST names its pet. An inactive
+        pet is read-only.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A request with a key that was already applied only returns the
+          current row.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - feeding-slots
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FeedingSlot'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /feeding-slots/{id}/restore:
+    post:
+      operationId: feeding_slots_restore_create
+      description: All four routes, for a record whose POST names its pet. An inactive
+        pet is read-only.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A request with a key that was already applied only returns the
+          current row.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - feeding-slots
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FeedingSlot'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /files:
+    post:
+      operationId: files_create
+      tags:
+      - files
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/FileUploadRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StoredFile'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /files/{key}:
+    get:
+      operationId: files_retrieve
+      parameters:
+      - in: path
+        name: key
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - files
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+            image/png:
+              schema:
+                type: string
+                format: binary
+            image/webp:
+              schema:
+                type: string
+                format: binary
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /health:
     get:
       operationId: health_retrieve
@@ -59,6 +883,71 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Health'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /households:
+    post:
+      operationId: households_create
+      tags:
+      - households
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/HouseholdRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Household'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /households/{id}:
+    patch:
+      operationId: households_partial_update
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A request with a key that was already applied only returns the
+          current row.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - households
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedHouseholdRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Household'
           description: ''
         default:
           description: The request was refused or failed.
@@ -110,6 +999,702 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /memberships/{id}:
+    patch:
+      operationId: memberships_partial_update
+      description: PATCH and DELETE. A subclass overrides the `*_record` methods to
+        call its services.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A request with a key that was already applied only returns the
+          current row.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - memberships
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedMembershipRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Membership'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: memberships_destroy
+      description: PATCH and DELETE. A subclass overrides the `*_record` methods to
+        call its services.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A request with a key that was already applied only returns the
+          current row.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - memberships
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Membership'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /pets:
+    post:
+      operationId: pets_create
+      description: All four routes, for a record whose POST names its household.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A request with a key that was already applied only returns the
+          current row.
+      tags:
+      - pets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PetRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Pet'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /pets/{id}:
+    patch:
+      operationId: pets_partial_update
+      description: All four routes, for a record whose POST names its household.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A request with a key that was already applied only returns the
+          current row.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - pets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedPetRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Pet'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: pets_destroy
+      description: All four routes, for a record whose POST names its household.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A request with a key that was already applied only returns the
+          current row.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - pets
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Pet'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /pets/{id}/restore:
+    post:
+      operationId: pets_restore_create
+      description: All four routes, for a record whose POST names its household.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A request with a key that was already applied only returns the
+          current row.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - pets
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Pet'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /sync:
+    get:
+      operationId: sync_retrieve
+      parameters:
+      - in: query
+        name: household_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: since
+        schema:
+          type: string
+        description: The `cursor` of the previous page.
+      tags:
+      - sync
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncPage'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /vaccines:
+    post:
+      operationId: vaccines_create
+      description: All four routes, for a record whose POST names its pet. An inactive
+        pet is read-only.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A request with a key that was already applied only returns the
+          current row.
+      tags:
+      - vaccines
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VaccineRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Vaccine'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /vaccines/{id}:
+    patch:
+      operationId: vaccines_partial_update
+      description: All four routes, for a record whose POST names its pet. An inactive
+        pet is read-only.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A request with a key that was already applied only returns the
+          current row.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - vaccines
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedVaccineRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Vaccine'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: vaccines_destroy
+      description: All four routes, for a record whose POST names its pet. An inactive
+        pet is read-only.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A request with a key that was already applied only returns the
+          current row.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - vaccines
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Vaccine'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /vaccines/{id}/restore:
+    post:
+      operationId: vaccines_restore_create
+      description: All four routes, for a record whose POST names its pet. An inactive
+        pet is read-only.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A request with a key that was already applied only returns the
+          current row.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - vaccines
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Vaccine'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /visits:
+    post:
+      operationId: visits_create
+      description: All four routes, for a record whose POST names its pet. An inactive
+        pet is read-only.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A request with a key that was already applied only returns the
+          current row.
+      tags:
+      - visits
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VisitRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Visit'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /visits/{id}:
+    patch:
+      operationId: visits_partial_update
+      description: All four routes, for a record whose POST names its pet. An inactive
+        pet is read-only.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A request with a key that was already applied only returns the
+          current row.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visits
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedVisitRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Visit'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: visits_destroy
+      description: All four routes, for a record whose POST names its pet. An inactive
+        pet is read-only.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A request with a key that was already applied only returns the
+          current row.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visits
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Visit'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /visits/{id}/restore:
+    post:
+      operationId: visits_restore_create
+      description: All four routes, for a record whose POST names its pet. An inactive
+        pet is read-only.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A request with a key that was already applied only returns the
+          current row.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visits
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Visit'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /weights:
+    post:
+      operationId: weights_create
+      description: All four routes, for a record whose POST names its pet. An inactive
+        pet is read-only.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A request with a key that was already applied only returns the
+          current row.
+      tags:
+      - weights
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WeightRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Weight'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /weights/{id}:
+    patch:
+      operationId: weights_partial_update
+      description: All four routes, for a record whose POST names its pet. An inactive
+        pet is read-only.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A request with a key that was already applied only returns the
+          current row.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - weights
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedWeightRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Weight'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: weights_destroy
+      description: All four routes, for a record whose POST names its pet. An inactive
+        pet is read-only.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A request with a key that was already applied only returns the
+          current row.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - weights
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Weight'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /weights/{id}/restore:
+    post:
+      operationId: weights_restore_create
+      description: All four routes, for a record whose POST names its pet. An inactive
+        pet is read-only.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A request with a key that was already applied only returns the
+          current row.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - weights
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Weight'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
 components:
   schemas:
     Account:
@@ -125,6 +1710,595 @@ components:
       required:
       - household_ids
       - user
+    Catalog:
+      type: object
+      properties:
+        vaccine_groups:
+          type: array
+          items:
+            $ref: '#/components/schemas/VaccineGroup'
+        vaccine_schedule:
+          type: array
+          items:
+            $ref: '#/components/schemas/VaccineScheduleEntry'
+        plans:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlanDefinition'
+        launch_gift_ends_at:
+          type: string
+          format: date-time
+        policy_version:
+          type: string
+      required:
+      - launch_gift_ends_at
+      - plans
+      - policy_version
+      - vaccine_groups
+      - vaccine_schedule
+    Clinic:
+      type: object
+      description: Validates a request against `instance`, which for a POST is a new,
+        unsaved record.
+      properties:
+        id:
+          type: string
+          format: uuid
+        household_id:
+          type: string
+          format: uuid
+        version:
+          type: integer
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        created_by:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        deleted_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        name:
+          type: string
+          maxLength: 120
+        phone:
+          type: string
+          description: In E.164 format.
+          pattern: ^\+[1-9][0-9]{6,14}$
+        emergency:
+          type: boolean
+      required:
+      - created_at
+      - created_by
+      - deleted_at
+      - emergency
+      - household_id
+      - id
+      - name
+      - phone
+      - version
+    ClinicRequest:
+      type: object
+      description: Validates a request against `instance`, which for a POST is a new,
+        unsaved record.
+      properties:
+        id:
+          type: string
+          format: uuid
+        household_id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        phone:
+          type: string
+          minLength: 1
+          description: In E.164 format.
+          pattern: ^\+[1-9][0-9]{6,14}$
+        emergency:
+          type: boolean
+      required:
+      - household_id
+      - id
+      - name
+      - phone
+    Deworming:
+      type: object
+      description: Validates a request against `instance`, which for a POST is a new,
+        unsaved record.
+      properties:
+        id:
+          type: string
+          format: uuid
+        household_id:
+          type: string
+          format: uuid
+          readOnly: true
+        version:
+          type: integer
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        created_by:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        deleted_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        pet_id:
+          type: string
+          format: uuid
+        product:
+          type: string
+          maxLength: 120
+        deworming_type:
+          enum:
+          - internal
+          - external
+          - both
+          type: string
+          x-spec-enum-id: c39f8d1e5a5c296c
+        batch:
+          type: string
+          maxLength: 120
+        given_on:
+          type: string
+          format: date
+        next_on:
+          type: string
+          format: date
+          nullable: true
+        is_dismissed:
+          type: boolean
+      required:
+      - batch
+      - created_at
+      - created_by
+      - deleted_at
+      - deworming_type
+      - given_on
+      - household_id
+      - id
+      - is_dismissed
+      - next_on
+      - pet_id
+      - product
+      - version
+    DewormingRequest:
+      type: object
+      description: Validates a request against `instance`, which for a POST is a new,
+        unsaved record.
+      properties:
+        id:
+          type: string
+          format: uuid
+        pet_id:
+          type: string
+          format: uuid
+        product:
+          type: string
+          minLength: 1
+          maxLength: 120
+        deworming_type:
+          enum:
+          - internal
+          - external
+          - both
+          type: string
+          x-spec-enum-id: c39f8d1e5a5c296c
+        batch:
+          type: string
+          maxLength: 120
+        given_on:
+          type: string
+          format: date
+        next_on:
+          type: string
+          format: date
+          nullable: true
+        is_dismissed:
+          type: boolean
+      required:
+      - deworming_type
+      - given_on
+      - id
+      - pet_id
+      - product
+    Document:
+      type: object
+      description: Validates a request against `instance`, which for a POST is a new,
+        unsaved record.
+      properties:
+        id:
+          type: string
+          format: uuid
+        household_id:
+          type: string
+          format: uuid
+          readOnly: true
+        version:
+          type: integer
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        created_by:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        deleted_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        pet_id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          maxLength: 120
+        type:
+          enum:
+          - record
+          - lab
+          - prescription
+          - other
+          type: string
+          x-spec-enum-id: 63fa9f9b5334916e
+        file_key:
+          type: string
+          format: uuid
+        pages:
+          type: integer
+          readOnly: true
+          nullable: true
+        bytes:
+          type: integer
+          readOnly: true
+      required:
+      - bytes
+      - created_at
+      - created_by
+      - deleted_at
+      - file_key
+      - household_id
+      - id
+      - pages
+      - pet_id
+      - title
+      - type
+      - version
+    DocumentRequest:
+      type: object
+      description: Validates a request against `instance`, which for a POST is a new,
+        unsaved record.
+      properties:
+        id:
+          type: string
+          format: uuid
+        pet_id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        type:
+          enum:
+          - record
+          - lab
+          - prescription
+          - other
+          type: string
+          x-spec-enum-id: 63fa9f9b5334916e
+        file_key:
+          type: string
+          format: uuid
+      required:
+      - file_key
+      - id
+      - pet_id
+      - title
+      - type
+    Dose:
+      type: object
+      description: Validates a request against `instance`, which for a POST is a new,
+        unsaved record.
+      properties:
+        id:
+          type: string
+          format: uuid
+        household_id:
+          type: string
+          format: uuid
+          readOnly: true
+        version:
+          type: integer
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        created_by:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        deleted_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        pet_id:
+          type: string
+          format: uuid
+        treatment_id:
+          type: string
+          format: uuid
+          readOnly: true
+        given_by:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        skipped_by:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        due_at:
+          type: string
+          format: date-time
+          readOnly: true
+        given_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        given_medicine:
+          type: string
+          readOnly: true
+        given_dose:
+          type: string
+          readOnly: true
+        skipped_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        skip_reason:
+          type: string
+          readOnly: true
+      required:
+      - created_at
+      - created_by
+      - deleted_at
+      - due_at
+      - given_at
+      - given_by
+      - given_dose
+      - given_medicine
+      - household_id
+      - id
+      - pet_id
+      - skip_reason
+      - skipped_at
+      - skipped_by
+      - treatment_id
+      - version
+    Expense:
+      type: object
+      description: Validates a request against `instance`, which for a POST is a new,
+        unsaved record.
+      properties:
+        id:
+          type: string
+          format: uuid
+        household_id:
+          type: string
+          format: uuid
+          readOnly: true
+        version:
+          type: integer
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        created_by:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        deleted_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        pet_id:
+          type: string
+          format: uuid
+        'on':
+          type: string
+          format: date
+        amount_cop:
+          type: integer
+          maximum: 2000000000
+          minimum: 1
+        category:
+          enum:
+          - food
+          - vet
+          - medicine
+          - grooming
+          - accessories
+          - other
+          type: string
+          x-spec-enum-id: 903c454f14143b6d
+        note:
+          type: string
+          maxLength: 5000
+      required:
+      - amount_cop
+      - category
+      - created_at
+      - created_by
+      - deleted_at
+      - household_id
+      - id
+      - note
+      - 'on'
+      - pet_id
+      - version
+    ExpenseRequest:
+      type: object
+      description: Validates a request against `instance`, which for a POST is a new,
+        unsaved record.
+      properties:
+        id:
+          type: string
+          format: uuid
+        pet_id:
+          type: string
+          format: uuid
+        'on':
+          type: string
+          format: date
+        amount_cop:
+          type: integer
+          maximum: 2000000000
+          minimum: 1
+        category:
+          enum:
+          - food
+          - vet
+          - medicine
+          - grooming
+          - accessories
+          - other
+          type: string
+          x-spec-enum-id: 903c454f14143b6d
+        note:
+          type: string
+          maxLength: 5000
+      required:
+      - amount_cop
+      - category
+      - id
+      - 'on'
+      - pet_id
+    FeedingSlot:
+      type: object
+      description: Validates a request against `instance`, which for a POST is a new,
+        unsaved record.
+      properties:
+        id:
+          type: string
+          format: uuid
+        household_id:
+          type: string
+          format: uuid
+          readOnly: true
+        version:
+          type: integer
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        created_by:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        deleted_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        pet_id:
+          type: string
+          format: uuid
+        time:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+          example: 08:00
+        food:
+          type: string
+          maxLength: 120
+        amount:
+          type: string
+          maxLength: 120
+      required:
+      - amount
+      - created_at
+      - created_by
+      - deleted_at
+      - food
+      - household_id
+      - id
+      - pet_id
+      - time
+      - version
+    FeedingSlotRequest:
+      type: object
+      description: Validates a request against `instance`, which for a POST is a new,
+        unsaved record.
+      properties:
+        id:
+          type: string
+          format: uuid
+        pet_id:
+          type: string
+          format: uuid
+        time:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+          example: 08:00
+        food:
+          type: string
+          minLength: 1
+          maxLength: 120
+        amount:
+          type: string
+          maxLength: 120
+      required:
+      - food
+      - id
+      - pet_id
+      - time
+    FileUploadRequest:
+      type: object
+      properties:
+        household_id:
+          type: string
+          format: uuid
+        key:
+          type: string
+          format: uuid
+        file:
+          type: string
+          format: binary
+      required:
+      - file
+      - household_id
+      - key
     Health:
       type: object
       properties:
@@ -135,6 +2309,461 @@ components:
           x-spec-enum-id: 1a8344f4f44a3351
       required:
       - status
+    Household:
+      type: object
+      description: Validates a request against `instance`, which for a POST is a new,
+        unsaved record.
+      properties:
+        id:
+          type: string
+          format: uuid
+        household_id:
+          type: string
+          format: uuid
+          readOnly: true
+        version:
+          type: integer
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        created_by:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        deleted_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        name:
+          type: string
+          maxLength: 120
+        country:
+          type: string
+          pattern: ^[A-Z]{2}$
+        time_zone:
+          type: string
+        owner_id:
+          type: string
+          format: uuid
+          readOnly: true
+        plan:
+          enum:
+          - free
+          - standard
+          - premium
+          type: string
+          x-spec-enum-id: 95bc57b0ea4535fa
+          readOnly: true
+        plan_expires_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        needs_pet_selection:
+          type: boolean
+          readOnly: true
+        theme:
+          type: string
+          readOnly: true
+        decoration:
+          type: string
+          readOnly: true
+      required:
+      - country
+      - created_at
+      - created_by
+      - decoration
+      - deleted_at
+      - household_id
+      - id
+      - name
+      - needs_pet_selection
+      - owner_id
+      - plan
+      - plan_expires_at
+      - theme
+      - time_zone
+      - version
+    HouseholdRequest:
+      type: object
+      description: Validates a request against `instance`, which for a POST is a new,
+        unsaved record.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        country:
+          type: string
+          minLength: 1
+          pattern: ^[A-Z]{2}$
+        time_zone:
+          type: string
+          minLength: 1
+      required:
+      - id
+      - name
+    LocalizedText:
+      type: object
+      properties:
+        es:
+          type: string
+        en:
+          type: string
+      required:
+      - en
+      - es
+    Membership:
+      type: object
+      description: Validates a request against `instance`, which for a POST is a new,
+        unsaved record.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        household_id:
+          type: string
+          format: uuid
+          readOnly: true
+        version:
+          type: integer
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        created_by:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        deleted_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        user_id:
+          type: string
+          format: uuid
+          readOnly: true
+        role:
+          enum:
+          - owner
+          - recorder
+          - viewer
+          type: string
+          x-spec-enum-id: 2c8be7eb6b305433
+        ends_at:
+          type: string
+          format: date-time
+          nullable: true
+        display_name:
+          type: string
+          readOnly: true
+        joined_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - created_at
+      - created_by
+      - deleted_at
+      - display_name
+      - ends_at
+      - household_id
+      - id
+      - joined_at
+      - role
+      - user_id
+      - version
+    PatchedClinicRequest:
+      type: object
+      description: Validates a request against `instance`, which for a POST is a new,
+        unsaved record.
+      properties:
+        id:
+          type: string
+          format: uuid
+        household_id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        phone:
+          type: string
+          minLength: 1
+          description: In E.164 format.
+          pattern: ^\+[1-9][0-9]{6,14}$
+        emergency:
+          type: boolean
+    PatchedDewormingRequest:
+      type: object
+      description: Validates a request against `instance`, which for a POST is a new,
+        unsaved record.
+      properties:
+        id:
+          type: string
+          format: uuid
+        pet_id:
+          type: string
+          format: uuid
+        product:
+          type: string
+          minLength: 1
+          maxLength: 120
+        deworming_type:
+          enum:
+          - internal
+          - external
+          - both
+          type: string
+          x-spec-enum-id: c39f8d1e5a5c296c
+        batch:
+          type: string
+          maxLength: 120
+        given_on:
+          type: string
+          format: date
+        next_on:
+          type: string
+          format: date
+          nullable: true
+        is_dismissed:
+          type: boolean
+    PatchedDocumentRequest:
+      type: object
+      description: Validates a request against `instance`, which for a POST is a new,
+        unsaved record.
+      properties:
+        id:
+          type: string
+          format: uuid
+        pet_id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        type:
+          enum:
+          - record
+          - lab
+          - prescription
+          - other
+          type: string
+          x-spec-enum-id: 63fa9f9b5334916e
+        file_key:
+          type: string
+          format: uuid
+    PatchedExpenseRequest:
+      type: object
+      description: Validates a request against `instance`, which for a POST is a new,
+        unsaved record.
+      properties:
+        id:
+          type: string
+          format: uuid
+        pet_id:
+          type: string
+          format: uuid
+        'on':
+          type: string
+          format: date
+        amount_cop:
+          type: integer
+          maximum: 2000000000
+          minimum: 1
+        category:
+          enum:
+          - food
+          - vet
+          - medicine
+          - grooming
+          - accessories
+          - other
+          type: string
+          x-spec-enum-id: 903c454f14143b6d
+        note:
+          type: string
+          maxLength: 5000
+    PatchedFeedingSlotRequest:
+      type: object
+      description: Validates a request against `instance`, which for a POST is a new,
+        unsaved record.
+      properties:
+        id:
+          type: string
+          format: uuid
+        pet_id:
+          type: string
+          format: uuid
+        time:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+          example: 08:00
+        food:
+          type: string
+          minLength: 1
+          maxLength: 120
+        amount:
+          type: string
+          maxLength: 120
+    PatchedHouseholdRequest:
+      type: object
+      description: Validates a request against `instance`, which for a POST is a new,
+        unsaved record.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        country:
+          type: string
+          minLength: 1
+          pattern: ^[A-Z]{2}$
+        time_zone:
+          type: string
+          minLength: 1
+    PatchedMembershipRequest:
+      type: object
+      description: Validates a request against `instance`, which for a POST is a new,
+        unsaved record.
+      properties:
+        role:
+          enum:
+          - owner
+          - recorder
+          - viewer
+          type: string
+          x-spec-enum-id: 2c8be7eb6b305433
+        ends_at:
+          type: string
+          format: date-time
+          nullable: true
+    PatchedPetRequest:
+      type: object
+      description: Validates a request against `instance`, which for a POST is a new,
+        unsaved record.
+      properties:
+        id:
+          type: string
+          format: uuid
+        household_id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        species:
+          enum:
+          - dog
+          - cat
+          - rabbit
+          - guinea_pig
+          - hamster
+          - bird
+          - turtle
+          - fish
+          - horse
+          - ferret
+          - squirrel
+          - reptile
+          - other
+          type: string
+          x-spec-enum-id: ac985c5b1645684a
+        sex:
+          enum:
+          - male
+          - female
+          - unknown
+          type: string
+          x-spec-enum-id: 46ce974ef6007e24
+        birth_date:
+          type: string
+          format: date
+          nullable: true
+        is_birth_date_estimated:
+          type: boolean
+        breed:
+          type: string
+          maxLength: 120
+        color:
+          type: string
+          maxLength: 120
+        is_neutered:
+          type: boolean
+        microchip_number:
+          type: string
+          maxLength: 120
+        photo_key:
+          type: string
+          format: uuid
+          nullable: true
+        rescued:
+          type: boolean
+        allergies:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 120
+          maxItems: 50
+        allergies_added:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 120
+          writeOnly: true
+          maxItems: 50
+        allergies_removed:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 120
+          writeOnly: true
+          maxItems: 50
+        conditions:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 120
+          maxItems: 50
+        conditions_added:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 120
+          writeOnly: true
+          maxItems: 50
+        conditions_removed:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 120
+          writeOnly: true
+          maxItems: 50
+        active:
+          type: boolean
     PatchedProfileRequest:
       type: object
       properties:
@@ -153,6 +2782,417 @@ components:
           minLength: 1
         is_weekly_summary_enabled:
           type: boolean
+    PatchedVaccineRequest:
+      type: object
+      description: Validates a request against `instance`, which for a POST is a new,
+        unsaved record.
+      properties:
+        id:
+          type: string
+          format: uuid
+        pet_id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        schedule_code:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 64
+        product:
+          type: string
+          maxLength: 120
+        batch:
+          type: string
+          maxLength: 120
+        given_on:
+          type: string
+          format: date
+        vet_next:
+          type: string
+          format: date
+          nullable: true
+        sticker_key:
+          type: string
+          format: uuid
+          nullable: true
+        is_dismissed:
+          type: boolean
+    PatchedVisitRequest:
+      type: object
+      description: Validates a request against `instance`, which for a POST is a new,
+        unsaved record.
+      properties:
+        id:
+          type: string
+          format: uuid
+        pet_id:
+          type: string
+          format: uuid
+        'on':
+          type: string
+          format: date
+        clinic_id:
+          type: string
+          format: uuid
+          nullable: true
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 120
+        notes:
+          type: string
+          maxLength: 5000
+        next_on:
+          type: string
+          format: date
+          nullable: true
+        is_dismissed:
+          type: boolean
+        is_checkup_completed:
+          type: boolean
+    PatchedWeightRequest:
+      type: object
+      description: Validates a request against `instance`, which for a POST is a new,
+        unsaved record.
+      properties:
+        id:
+          type: string
+          format: uuid
+        pet_id:
+          type: string
+          format: uuid
+        'on':
+          type: string
+          format: date
+        kg:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,4}(?:\.\d{0,4})?$
+        bcs:
+          type: integer
+          maximum: 9
+          minimum: 1
+          nullable: true
+    Period:
+      type: object
+      properties:
+        amount:
+          type: integer
+        unit:
+          enum:
+          - day
+          - week
+          - month
+          type: string
+          x-spec-enum-id: 273287207128dc4a
+      required:
+      - amount
+      - unit
+    Pet:
+      type: object
+      description: Validates a request against `instance`, which for a POST is a new,
+        unsaved record.
+      properties:
+        id:
+          type: string
+          format: uuid
+        household_id:
+          type: string
+          format: uuid
+        version:
+          type: integer
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        created_by:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        deleted_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        name:
+          type: string
+          maxLength: 120
+        species:
+          enum:
+          - dog
+          - cat
+          - rabbit
+          - guinea_pig
+          - hamster
+          - bird
+          - turtle
+          - fish
+          - horse
+          - ferret
+          - squirrel
+          - reptile
+          - other
+          type: string
+          x-spec-enum-id: ac985c5b1645684a
+        sex:
+          enum:
+          - male
+          - female
+          - unknown
+          type: string
+          x-spec-enum-id: 46ce974ef6007e24
+        birth_date:
+          type: string
+          format: date
+          nullable: true
+        is_birth_date_estimated:
+          type: boolean
+        breed:
+          type: string
+          maxLength: 120
+        color:
+          type: string
+          maxLength: 120
+        is_neutered:
+          type: boolean
+        microchip_number:
+          type: string
+          maxLength: 120
+        photo_key:
+          type: string
+          format: uuid
+          nullable: true
+        rescued:
+          type: boolean
+        allergies:
+          type: array
+          items:
+            type: string
+            maxLength: 120
+          maxItems: 50
+        conditions:
+          type: array
+          items:
+            type: string
+            maxLength: 120
+          maxItems: 50
+        active:
+          type: boolean
+        is_deactivated_by_plan:
+          type: boolean
+          readOnly: true
+      required:
+      - active
+      - allergies
+      - birth_date
+      - breed
+      - color
+      - conditions
+      - created_at
+      - created_by
+      - deleted_at
+      - household_id
+      - id
+      - is_birth_date_estimated
+      - is_deactivated_by_plan
+      - is_neutered
+      - microchip_number
+      - name
+      - photo_key
+      - rescued
+      - sex
+      - species
+      - version
+    PetRequest:
+      type: object
+      description: Validates a request against `instance`, which for a POST is a new,
+        unsaved record.
+      properties:
+        id:
+          type: string
+          format: uuid
+        household_id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        species:
+          enum:
+          - dog
+          - cat
+          - rabbit
+          - guinea_pig
+          - hamster
+          - bird
+          - turtle
+          - fish
+          - horse
+          - ferret
+          - squirrel
+          - reptile
+          - other
+          type: string
+          x-spec-enum-id: ac985c5b1645684a
+        sex:
+          enum:
+          - male
+          - female
+          - unknown
+          type: string
+          x-spec-enum-id: 46ce974ef6007e24
+        birth_date:
+          type: string
+          format: date
+          nullable: true
+        is_birth_date_estimated:
+          type: boolean
+        breed:
+          type: string
+          maxLength: 120
+        color:
+          type: string
+          maxLength: 120
+        is_neutered:
+          type: boolean
+        microchip_number:
+          type: string
+          maxLength: 120
+        photo_key:
+          type: string
+          format: uuid
+          nullable: true
+        rescued:
+          type: boolean
+        allergies:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 120
+          maxItems: 50
+        allergies_added:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 120
+          writeOnly: true
+          maxItems: 50
+        allergies_removed:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 120
+          writeOnly: true
+          maxItems: 50
+        conditions:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 120
+          maxItems: 50
+        conditions_added:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 120
+          writeOnly: true
+          maxItems: 50
+        conditions_removed:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 120
+          writeOnly: true
+          maxItems: 50
+        active:
+          type: boolean
+      required:
+      - household_id
+      - id
+      - name
+      - species
+    PlanDefinition:
+      type: object
+      properties:
+        code:
+          enum:
+          - free
+          - standard
+          - premium
+          type: string
+          x-spec-enum-id: 95bc57b0ea4535fa
+        name:
+          $ref: '#/components/schemas/LocalizedText'
+        limits:
+          $ref: '#/components/schemas/PlanLimits'
+        is_vet_link_limit_per_pet:
+          type: boolean
+        features:
+          type: array
+          items:
+            enum:
+            - expense_totals
+            - record_pdf
+            - book
+            - vet_link_summary
+            - vet_link_full
+            - weekly_summary
+            - yearly_report
+            type: string
+            x-spec-enum-id: c7cdfb72156ef69f
+      required:
+      - code
+      - features
+      - is_vet_link_limit_per_pet
+      - limits
+      - name
+    PlanLimits:
+      type: object
+      properties:
+        active_pets:
+          type: integer
+        members:
+          type: integer
+        documents_per_pet:
+          type: integer
+        file_megabytes:
+          type: integer
+        clinics:
+          type: integer
+        vet_links:
+          type: integer
+        vet_link_days:
+          type: integer
+        owned_households:
+          type: integer
+        themes:
+          type: integer
+        decorations:
+          type: integer
+      required:
+      - active_pets
+      - clinics
+      - decorations
+      - documents_per_pet
+      - file_megabytes
+      - members
+      - owned_households
+      - themes
+      - vet_link_days
+      - vet_links
     RefreshRequest:
       type: object
       properties:
@@ -161,6 +3201,172 @@ components:
           minLength: 1
       required:
       - refresh_token
+    Stamp:
+      type: object
+      description: Validates a request against `instance`, which for a POST is a new,
+        unsaved record.
+      properties:
+        id:
+          type: string
+          format: uuid
+        household_id:
+          type: string
+          format: uuid
+          readOnly: true
+        version:
+          type: integer
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        created_by:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        deleted_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        pet_id:
+          type: string
+          format: uuid
+        code:
+          type: string
+          maxLength: 64
+        awarded_at:
+          type: string
+          format: date-time
+        source:
+          enum:
+          - auto
+          - claimed
+          type: string
+          x-spec-enum-id: cfd2a7d6c44d39a2
+          readOnly: true
+      required:
+      - awarded_at
+      - code
+      - created_at
+      - created_by
+      - deleted_at
+      - household_id
+      - id
+      - pet_id
+      - source
+      - version
+    StoredFile:
+      type: object
+      properties:
+        key:
+          type: string
+          format: uuid
+          readOnly: true
+        content_type:
+          enum:
+          - image/jpeg
+          - image/png
+          - image/webp
+          - application/pdf
+          type: string
+          x-spec-enum-id: a9b80582eb642567
+          readOnly: true
+        bytes:
+          type: integer
+          readOnly: true
+        pages:
+          type: integer
+          readOnly: true
+          nullable: true
+      required:
+      - bytes
+      - content_type
+      - key
+      - pages
+    SyncChanges:
+      type: object
+      description: The changed rows by record type. A type without changes is absent.
+      properties:
+        households:
+          type: array
+          items:
+            $ref: '#/components/schemas/Household'
+        memberships:
+          type: array
+          items:
+            $ref: '#/components/schemas/Membership'
+        pets:
+          type: array
+          items:
+            $ref: '#/components/schemas/Pet'
+        clinics:
+          type: array
+          items:
+            $ref: '#/components/schemas/Clinic'
+        vaccines:
+          type: array
+          items:
+            $ref: '#/components/schemas/Vaccine'
+        dewormings:
+          type: array
+          items:
+            $ref: '#/components/schemas/Deworming'
+        treatments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Treatment'
+        doses:
+          type: array
+          items:
+            $ref: '#/components/schemas/Dose'
+        weights:
+          type: array
+          items:
+            $ref: '#/components/schemas/Weight'
+        visits:
+          type: array
+          items:
+            $ref: '#/components/schemas/Visit'
+        feeding_slots:
+          type: array
+          items:
+            $ref: '#/components/schemas/FeedingSlot'
+        documents:
+          type: array
+          items:
+            $ref: '#/components/schemas/Document'
+        expenses:
+          type: array
+          items:
+            $ref: '#/components/schemas/Expense'
+        stamps:
+          type: array
+          items:
+            $ref: '#/components/schemas/Stamp'
+    SyncPage:
+      type: object
+      properties:
+        cursor:
+          type: string
+        has_more:
+          type: boolean
+        reset_reason:
+          enum:
+          - restored
+          - expired
+          - null
+          type: string
+          x-spec-enum-id: d2e9c1feed359fa3
+          nullable: true
+        changes:
+          $ref: '#/components/schemas/SyncChanges'
+      required:
+      - changes
+      - cursor
+      - has_more
+      - reset_reason
     TokenPair:
       type: object
       properties:
@@ -171,6 +3377,99 @@ components:
       required:
       - access_token
       - refresh_token
+    Treatment:
+      type: object
+      description: Validates a request against `instance`, which for a POST is a new,
+        unsaved record.
+      properties:
+        id:
+          type: string
+          format: uuid
+        household_id:
+          type: string
+          format: uuid
+          readOnly: true
+        version:
+          type: integer
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        created_by:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        deleted_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        pet_id:
+          type: string
+          format: uuid
+        medicine:
+          type: string
+          maxLength: 120
+        dose:
+          type: string
+          maxLength: 120
+        route:
+          enum:
+          - oral
+          - topical
+          - injection
+          - other
+          type: string
+          x-spec-enum-id: 7abd62bd1765d76b
+        instructions:
+          type: string
+          maxLength: 5000
+        times:
+          type: array
+          items:
+            type: string
+            pattern: ^([01]\d|2[0-3]):[0-5]\d$
+            example: 08:00
+          maxItems: 24
+          minItems: 1
+        time_zone:
+          type: string
+        interval_days:
+          type: integer
+          maximum: 365
+          minimum: 1
+        start:
+          type: string
+          format: date
+        end:
+          type: string
+          format: date
+          nullable: true
+        stopped_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - created_at
+      - created_by
+      - deleted_at
+      - dose
+      - end
+      - household_id
+      - id
+      - instructions
+      - interval_days
+      - medicine
+      - pet_id
+      - route
+      - start
+      - stopped_at
+      - time_zone
+      - times
+      - version
     User:
       type: object
       properties:
@@ -208,6 +3507,376 @@ components:
       - id
       - is_weekly_summary_enabled
       - language
+    Vaccine:
+      type: object
+      description: Validates a request against `instance`, which for a POST is a new,
+        unsaved record.
+      properties:
+        id:
+          type: string
+          format: uuid
+        household_id:
+          type: string
+          format: uuid
+          readOnly: true
+        version:
+          type: integer
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        created_by:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        deleted_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        pet_id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 120
+        schedule_code:
+          type: string
+          nullable: true
+          maxLength: 64
+        product:
+          type: string
+          maxLength: 120
+        batch:
+          type: string
+          maxLength: 120
+        given_on:
+          type: string
+          format: date
+        vet_next:
+          type: string
+          format: date
+          nullable: true
+        sticker_key:
+          type: string
+          format: uuid
+          nullable: true
+        is_dismissed:
+          type: boolean
+        suggested_next:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+      required:
+      - batch
+      - created_at
+      - created_by
+      - deleted_at
+      - given_on
+      - household_id
+      - id
+      - is_dismissed
+      - name
+      - pet_id
+      - product
+      - schedule_code
+      - sticker_key
+      - suggested_next
+      - version
+      - vet_next
+    VaccineGroup:
+      type: object
+      properties:
+        code:
+          type: string
+        species:
+          type: array
+          items:
+            enum:
+            - dog
+            - cat
+            - rabbit
+            - guinea_pig
+            - hamster
+            - bird
+            - turtle
+            - fish
+            - horse
+            - ferret
+            - squirrel
+            - reptile
+            - other
+            type: string
+            x-spec-enum-id: ac985c5b1645684a
+        name:
+          $ref: '#/components/schemas/LocalizedText'
+        synonyms:
+          type: array
+          items:
+            type: string
+        is_optional:
+          type: boolean
+      required:
+      - code
+      - is_optional
+      - name
+      - species
+      - synonyms
+    VaccineRequest:
+      type: object
+      description: Validates a request against `instance`, which for a POST is a new,
+        unsaved record.
+      properties:
+        id:
+          type: string
+          format: uuid
+        pet_id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        schedule_code:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 64
+        product:
+          type: string
+          maxLength: 120
+        batch:
+          type: string
+          maxLength: 120
+        given_on:
+          type: string
+          format: date
+        vet_next:
+          type: string
+          format: date
+          nullable: true
+        sticker_key:
+          type: string
+          format: uuid
+          nullable: true
+        is_dismissed:
+          type: boolean
+      required:
+      - given_on
+      - id
+      - name
+      - pet_id
+    VaccineScheduleEntry:
+      type: object
+      properties:
+        code:
+          type: string
+        vaccine_group:
+          type: string
+        is_series:
+          type: boolean
+        minimum_age:
+          $ref: '#/components/schemas/Period'
+        interval:
+          $ref: '#/components/schemas/Period'
+      required:
+      - code
+      - interval
+      - is_series
+      - minimum_age
+      - vaccine_group
+    Visit:
+      type: object
+      description: Validates a request against `instance`, which for a POST is a new,
+        unsaved record.
+      properties:
+        id:
+          type: string
+          format: uuid
+        household_id:
+          type: string
+          format: uuid
+          readOnly: true
+        version:
+          type: integer
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        created_by:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        deleted_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        pet_id:
+          type: string
+          format: uuid
+        'on':
+          type: string
+          format: date
+        clinic_id:
+          type: string
+          format: uuid
+          nullable: true
+        reason:
+          type: string
+          maxLength: 120
+        notes:
+          type: string
+          maxLength: 5000
+        next_on:
+          type: string
+          format: date
+          nullable: true
+        is_dismissed:
+          type: boolean
+        is_checkup_completed:
+          type: boolean
+      required:
+      - clinic_id
+      - created_at
+      - created_by
+      - deleted_at
+      - household_id
+      - id
+      - is_checkup_completed
+      - is_dismissed
+      - next_on
+      - notes
+      - 'on'
+      - pet_id
+      - reason
+      - version
+    VisitRequest:
+      type: object
+      description: Validates a request against `instance`, which for a POST is a new,
+        unsaved record.
+      properties:
+        id:
+          type: string
+          format: uuid
+        pet_id:
+          type: string
+          format: uuid
+        'on':
+          type: string
+          format: date
+        clinic_id:
+          type: string
+          format: uuid
+          nullable: true
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 120
+        notes:
+          type: string
+          maxLength: 5000
+        next_on:
+          type: string
+          format: date
+          nullable: true
+        is_dismissed:
+          type: boolean
+        is_checkup_completed:
+          type: boolean
+      required:
+      - id
+      - 'on'
+      - pet_id
+      - reason
+    Weight:
+      type: object
+      description: Validates a request against `instance`, which for a POST is a new,
+        unsaved record.
+      properties:
+        id:
+          type: string
+          format: uuid
+        household_id:
+          type: string
+          format: uuid
+          readOnly: true
+        version:
+          type: integer
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        created_by:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        deleted_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        pet_id:
+          type: string
+          format: uuid
+        'on':
+          type: string
+          format: date
+        kg:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,4}(?:\.\d{0,4})?$
+        bcs:
+          type: integer
+          maximum: 9
+          minimum: 1
+          nullable: true
+      required:
+      - bcs
+      - created_at
+      - created_by
+      - deleted_at
+      - household_id
+      - id
+      - kg
+      - 'on'
+      - pet_id
+      - version
+    WeightRequest:
+      type: object
+      description: Validates a request against `instance`, which for a POST is a new,
+        unsaved record.
+      properties:
+        id:
+          type: string
+          format: uuid
+        pet_id:
+          type: string
+          format: uuid
+        'on':
+          type: string
+          format: date
+        kg:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,4}(?:\.\d{0,4})?$
+        bcs:
+          type: integer
+          maximum: 9
+          minimum: 1
+          nullable: true
+      required:
+      - id
+      - kg
+      - 'on'
+      - pet_id
     ApiError:
       type: object
       properties:
