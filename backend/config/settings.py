@@ -172,6 +172,14 @@ REST_FRAMEWORK: dict[str, Any] = {
     "URL_FORMAT_OVERRIDE": None,
     "TEST_REQUEST_DEFAULT_FORMAT": "json",
 }
+# Scope -> (request count, window). Mobile carriers put many clients behind one address.
+RATE_LIMITS = {
+    "sign_in_code_per_email": (5, timedelta(minutes=15)),
+    "sign_in_code_per_email_daily": (20, timedelta(days=1)),
+    "sign_in_code_per_client": (30, timedelta(minutes=15)),
+    "nonce_per_client": (120, timedelta(minutes=15)),
+    "feedback_per_user": (10, timedelta(hours=1)),
+}
 SIMPLE_JWT = {
     "ACCESS_TOKEN_LIFETIME": timedelta(hours=1),
     "REFRESH_TOKEN_LIFETIME": timedelta(days=365),

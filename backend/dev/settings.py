@@ -2,7 +2,7 @@
 
 import dev.environment  # noqa: F401  # isort: skip
 from config.settings import *
-from config.settings import INSTALLED_APPS, MIDDLEWARE
+from config.settings import INSTALLED_APPS, MIDDLEWARE, PUBLIC_URL, RATE_LIMITS
 
 ALLOWED_HOSTS = ["*"]
 SECURE_SSL_REDIRECT = False
@@ -19,3 +19,10 @@ CORS_ALLOW_HEADERS = [
     "x-app-version",
 ]
 CORS_EXPOSE_HEADERS = ["content-disposition", "etag", "retry-after"]
+
+# Every development sign-in comes from one address.
+RATE_LIMITS = {scope: (10_000, window) for scope, (_, window) in RATE_LIMITS.items()}
+
+# dev/identity_provider.py stands in for Apple and Google.
+APPLE_JWKS_URL = GOOGLE_JWKS_URL = f"{PUBLIC_URL}/dev/identity-keys"
+GOOGLE_CLIENT_IDS = ["development-client"]

@@ -1,7 +1,12 @@
 from django.urls import include, path
 
 from config.urls import handler400, handler404, handler500
+from dev.identity_provider import IdentityTokenView, serve_key_set
 
 __all__ = ["handler400", "handler404", "handler500", "urlpatterns"]
 
-urlpatterns = [path("", include("config.urls"))]
+urlpatterns = [
+    path("", include("config.urls")),
+    path("dev/identity-keys", serve_key_set),
+    path("dev/identity-token", IdentityTokenView.as_view()),
+]

@@ -5,6 +5,8 @@ from django.db import models
 from django.db.models.functions import Lower
 from django.utils import timezone
 
+MAXIMUM_NAME_LENGTH = 120
+
 
 class Language(models.TextChoices):
     SPANISH = "es"
@@ -16,7 +18,7 @@ class User(AbstractBaseUser):
 
     id = models.UUIDField(primary_key=True, default=uuid.uuid4, editable=False)
     email = models.EmailField(unique=True)
-    display_name = models.CharField(max_length=120, blank=True)
+    display_name = models.CharField(max_length=MAXIMUM_NAME_LENGTH, blank=True)
     language = models.CharField(max_length=2, choices=Language, default=Language.SPANISH)
     accepted_policy_version = models.CharField(max_length=20, blank=True)
     consented_at = models.DateTimeField(null=True, blank=True)
@@ -45,3 +47,40 @@ class Session(models.Model):
     user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="sessions")
     created_at = models.DateTimeField(default=timezone.now)
     refreshed_at = models.DateTimeField(default=timezone.now)
+
+
+class SignInCode(models.Model):
+    """The latest code emailed to an address. The row is deleted when the code is used."""
+
+    email = models.EmailField(primary_key=True)
+    code_hash = models.CharField(max_length=64)
+    failed_attempt_count = models.PositiveSmallIntegerField(default=0)
+    expires_at = models.DateTimeField()
+
+
+class SignInNonce(models.Model):
+    """Permits one sign-in with Apple or Google. The row is deleted when the nonce is used."""
+
+    nonce_hash = models.CharField(primary_key=True, max_length=64)
+    expires_at = models.DateTimeField()
+
+
+class Provider(models.TextChoices):
+    APPLE = "apple"
+    GOOGLE = "google"
+
+
+class Identity(models.Model):
+    """An Apple or Google account that signs in as `user`."""
+
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="identities")
+    provider = models.CharField(max_length=10, choices=Provider)
+    subject = models.CharField(max_length=255)
+    # Kept only to revoke Apple's authorization when the account is deleted.
+    apple_client_id = models.CharField(max_length=255, blank=True)
+    apple_refresh_token = models.TextField(blank=True)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(name="identity_is_unique", fields=["provider", "subject"])
+        ]

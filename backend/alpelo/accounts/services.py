@@ -1,9 +1,18 @@
 from django.db import transaction
-from django.utils import timezone
+from django.utils import timezone, translation
 
-from alpelo.accounts.models import User
+from alpelo.accounts.models import MAXIMUM_NAME_LENGTH, User
 from alpelo.accounts.signals import display_name_changed
 from alpelo.core.errors import NotAuthenticatedError
+
+
+def get_or_create_user(*, email: str, display_name: str = "") -> User:
+    """Return the account of `email`. A new one takes `display_name` and the active language."""
+    defaults = {
+        "display_name": display_name[:MAXIMUM_NAME_LENGTH],
+        "language": translation.get_language(),
+    }
+    return User.objects.get_or_create(email=email, defaults=defaults)[0]
 
 
 def lock_user(*, user: User) -> User:

@@ -97,7 +97,7 @@ def _convert_validation_error(exception: exceptions.ValidationError) -> ApiError
     general_key = api_settings.NON_FIELD_ERRORS_KEY
     detail = exception.detail
     errors = detail if isinstance(detail, dict) else {general_key: detail}
-    fields = {name: _get_first_message(value) for name, value in errors.items()}
+    fields = {str(name): _get_first_message(value) for name, value in errors.items()}
     message = fields.pop(general_key, None) or _("Check the information you entered.")
     return ApiError(status=400, code="validation_error", message=message, fields=fields)
 

@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from alpelo.feedback.views import FeedbackView
+
+urlpatterns = [path("feedback", FeedbackView.as_view())]

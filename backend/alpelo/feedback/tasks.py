@@ -1,0 +1,41 @@
+from celery.schedules import crontab
+from django.conf import settings
+from django.core.mail import EmailMessage
+from django.db import transaction
+from django.utils import timezone
+
+from alpelo.core.scheduling import periodic_task
+from alpelo.feedback.models import Feedback
+
+
+@periodic_task(crontab(minute="*/15"))
+def email_pending_feedback() -> None:
+    """Runs after each submission, and on a schedule in case Redis or SMTP was down."""
+    pending_feedback = (
+        Feedback.objects.filter(emailed_at=None)
+        .select_related("user")
+        .select_for_update(of=["self"], skip_locked=True)
+    )
+    while True:
+        with transaction.atomic():
+            feedback = pending_feedback.first()
+            if feedback is None:
+                return
+            _build_feedback_email(feedback).send()
+            feedback.emailed_at = timezone.now()
+            feedback.save()
+
+
+def _build_feedback_email(feedback: Feedback) -> EmailMessage:
+    user = feedback.user
+    return EmailMessage(
+        subject=f"AlPelo feedback #{feedback.id}: {feedback.topic}",
+        body=(
+            f"From: {user.display_name} <{user.email}>\n"
+            f"Language: {user.language}\n"
+            f"App: {feedback.app_version} {feedback.platform}\n\n"
+            f"{feedback.message}"
+        ),
+        to=[settings.FEEDBACK_EMAIL],
+        reply_to=[user.email],
+    )
