@@ -188,7 +188,6 @@ SPECTACULAR_SETTINGS: dict[str, Any] = {
     "TITLE": "AlPelo API",
     "DESCRIPTION": "The API of AlPelo, the shared pet health record.",
     "VERSION": "1.0.0",
-    "SERVE_URLCONF": "config.urls",
     "SCHEMA_PATH_PREFIX": "/",
     "COMPONENT_SPLIT_REQUEST": True,
     # Enums stay inline, so that two fields with the same name never compete for a component.

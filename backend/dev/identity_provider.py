@@ -60,6 +60,8 @@ class IdentityTokenSerializer(serializers.Serializer[None]):
 
 
 class IdentityTokenView(PublicAPIView):
+    schema = None
+
     def post(self, request: Request) -> Response:
         claims = build_claims(**validate_body(IdentityTokenSerializer, request))
         return Response({"identity_token": sign_claims(claims)})

@@ -30,7 +30,7 @@ def activate_page_language(request: HttpRequest) -> str:
     language = request.GET.get("language", "")
     if language in dict(settings.LANGUAGES):
         translation.activate(language)
-    return translation.get_language()
+    return translation.get_language() or settings.LANGUAGE_CODE
 
 
 def render_page(
