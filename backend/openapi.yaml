@@ -4,6 +4,99 @@ info:
   version: 1.0.0
   description: The API of AlPelo, the shared pet health record.
 paths:
+  /auth/apple:
+    post:
+      operationId: auth_apple_create
+      description: An endpoint that needs no session and ignores the Authorization
+        header.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AppleSignInRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SessionTokens'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /auth/code:
+    post:
+      operationId: auth_code_create
+      description: Emails a six-digit code. The answer does not reveal whether the
+        account exists.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInCodeRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /auth/google:
+    post:
+      operationId: auth_google_create
+      description: An endpoint that needs no session and ignores the Authorization
+        header.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProviderSignInRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SessionTokens'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /auth/nonce:
+    post:
+      operationId: auth_nonce_create
+      description: Starts a sign-in with Apple or Google.
+      tags:
+      - auth
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Nonce'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /auth/refresh:
     post:
       operationId: auth_refresh_create
@@ -40,6 +133,32 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /auth/verify:
+    post:
+      operationId: auth_verify_create
+      description: Exchanges an emailed code for a session, creating the account on
+        first use.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CodeSignInRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SessionTokens'
+          description: ''
         default:
           description: The request was refused or failed.
           content:
@@ -650,6 +769,29 @@ paths:
               schema:
                 $ref: '#/components/schemas/Expense'
           description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /feedback:
+    post:
+      operationId: feedback_create
+      description: Stores the message and emails it to the team in the background.
+      tags:
+      - feedback
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FeedbackRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: The request was refused or failed.
           content:
@@ -1710,6 +1852,26 @@ components:
       required:
       - household_ids
       - user
+    AppleSignInRequest:
+      type: object
+      properties:
+        identity_token:
+          type: string
+          minLength: 1
+        nonce:
+          type: string
+          minLength: 1
+        email_code:
+          type: string
+          minLength: 1
+          description: Answers 409 email_code_required.
+        authorization_code:
+          type: string
+        display_name:
+          type: string
+      required:
+      - identity_token
+      - nonce
     Catalog:
       type: object
       properties:
@@ -1810,6 +1972,20 @@ components:
       - id
       - name
       - phone
+    CodeSignInRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        code:
+          type: string
+          minLength: 1
+      required:
+      - code
+      - email
     Deworming:
       type: object
       description: Validates a request against `instance`, which for a POST is a new,
@@ -2203,6 +2379,28 @@ components:
       - id
       - 'on'
       - pet_id
+    FeedbackRequest:
+      type: object
+      properties:
+        topic:
+          enum:
+          - idea
+          - problem
+          - other
+          type: string
+          x-spec-enum-id: 5309a6b0ca03e097
+        message:
+          type: string
+          minLength: 1
+          maxLength: 5000
+        app_version:
+          type: string
+          maxLength: 40
+        platform:
+          type: string
+          maxLength: 40
+      required:
+      - message
     FeedingSlot:
       type: object
       description: Validates a request against `instance`, which for a POST is a new,
@@ -2484,6 +2682,18 @@ components:
       - role
       - user_id
       - version
+    Nonce:
+      type: object
+      properties:
+        nonce:
+          type: string
+          description: Sent back to this API with the identity token.
+        nonce_hash:
+          type: string
+          description: Given to Apple or Google as their nonce.
+      required:
+      - nonce
+      - nonce_hash
     PatchedClinicRequest:
       type: object
       description: Validates a request against `instance`, which for a POST is a new,
@@ -3193,6 +3403,22 @@ components:
       - themes
       - vet_link_days
       - vet_links
+    ProviderSignInRequest:
+      type: object
+      properties:
+        identity_token:
+          type: string
+          minLength: 1
+        nonce:
+          type: string
+          minLength: 1
+        email_code:
+          type: string
+          minLength: 1
+          description: Answers 409 email_code_required.
+      required:
+      - identity_token
+      - nonce
     RefreshRequest:
       type: object
       properties:
@@ -3201,6 +3427,29 @@ components:
           minLength: 1
       required:
       - refresh_token
+    SessionTokens:
+      type: object
+      properties:
+        access_token:
+          type: string
+        refresh_token:
+          type: string
+        user:
+          $ref: '#/components/schemas/User'
+      required:
+      - access_token
+      - refresh_token
+      - user
+    SignInCodeRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
     Stamp:
       type: object
       description: Validates a request against `instance`, which for a POST is a new,
