@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react'
+import { Text, type TextProps, type TextStyle } from 'react-native'
+
+import { colors, typography } from '@/theme/tokens'
+
+interface AppTextProps extends TextProps {
+  variant?: keyof typeof typography
+  color?: string
+  align?: TextStyle['textAlign']
+}
+
+export function AppText({
+  variant = 'body',
+  color = variant === 'caption' || variant === 'small' ? colors.textSecondary : colors.text,
+  align,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  return (
+    <Text
+      maxFontSizeMultiplier={2}
+      {...textProps}
+      style={[typography[variant], { color, textAlign: align }, style]}
+    />
+  )
+}

@@ -1,0 +1,56 @@
+import Search from 'lucide-react-native/icons/search'
+import X from 'lucide-react-native/icons/x'
+import type { ComponentType, ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native'
+
+import { colors, radius, spacing } from '@/theme/tokens'
+
+import { inputStyles } from './form/input_styles'
+import { IconButton } from './icon_button'
+
+interface SearchFieldProps {
+  value: string
+  onChange: (value: string) => void
+  label: string
+  /** Inside a Sheet, pass `BottomSheetTextInput` so that the sheet moves above the keyboard. */
+  inputComponent?: ComponentType<TextInputProps>
+}
+
+export function SearchField({
+  value,
+  onChange,
+  label,
+  inputComponent: Input = TextInput
+}: SearchFieldProps): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <View style={[inputStyles.frame, styles.frame]}>
+      <Search color={colors.textSecondary} size={20} />
+      <Input
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colors.textSecondary}
+        value={value}
+        onChangeText={onChange}
+        autoCorrect={false}
+        returnKeyType="search"
+        maxFontSizeMultiplier={2}
+        style={inputStyles.input}
+      />
+      {value !== '' && (
+        <IconButton
+          icon={X}
+          size={18}
+          label={t('actions.clear')}
+          color={colors.textSecondary}
+          onPress={() => onChange('')}
+        />
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  frame: { paddingLeft: spacing.lg, borderRadius: radius.pill }
+})

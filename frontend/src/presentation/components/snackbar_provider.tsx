@@ -1,0 +1,78 @@
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react'
+import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+import Animated, { FadeInDown } from 'react-native-reanimated'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { colors, MINIMUM_TOUCH_SIZE, radius, shadows, spacing } from '@/theme/tokens'
+
+import { AppText } from './app_text'
+import { Touchable } from './touchable'
+import { SnackbarContext, type SnackbarOptions } from './use_snackbar'
+
+const DURATION_MS = 4000
+const DURATION_WITH_ACTION_MS = 8000
+/** Clears the tab bar and a page's footer button. */
+const BOTTOM_OFFSET = 84
+
+interface SnackbarProviderProps {
+  children: ReactNode
+}
+
+export function SnackbarProvider({ children }: SnackbarProviderProps): ReactElement {
+  const [snackbar, setSnackbar] = useState<SnackbarOptions | null>(null)
+  const insets = useSafeAreaInsets()
+  const action = snackbar?.action
+
+  useEffect(() => {
+    if (!snackbar) return
+    AccessibilityInfo.announceForAccessibility(snackbar.message)
+    const duration = snackbar.action ? DURATION_WITH_ACTION_MS : DURATION_MS
+    const timeout = setTimeout(() => setSnackbar(null), duration)
+    return () => clearTimeout(timeout)
+  }, [snackbar])
+
+  return (
+    <SnackbarContext value={setSnackbar}>
+      {children}
+      {snackbar && (
+        <View role="status" style={[styles.layer, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+          <Animated.View entering={FadeInDown.duration(180)}>
+            <View style={styles.snackbar}>
+              <AppText variant="label" color={colors.onPrimary} style={styles.message}>
+                {snackbar.message}
+              </AppText>
+              {action && (
+                <Touchable
+                  style={styles.action}
+                  onPress={() => {
+                    setSnackbar(null)
+                    action.onPress()
+                  }}
+                >
+                  <AppText variant="bodyBold" color={colors.highlight}>
+                    {action.label}
+                  </AppText>
+                </Touchable>
+              )}
+            </View>
+          </Animated.View>
+        </View>
+      )}
+    </SnackbarContext>
+  )
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', left: spacing.lg, right: spacing.lg },
+  snackbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.row,
+    backgroundColor: colors.inverseSurface,
+    ...shadows.floating
+  },
+  message: { flex: 1, paddingVertical: 14 },
+  action: { minHeight: MINIMUM_TOUCH_SIZE, minWidth: MINIMUM_TOUCH_SIZE, justifyContent: 'center' }
+})

@@ -1,0 +1,10 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
+import { useContext } from 'react'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+/** Returns the bottom safe-area inset, or 0 on a tab's page, where the tab bar covers it. */
+export function useBottomInset(): number {
+  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined
+  const { bottom } = useSafeAreaInsets()
+  return isAboveTabBar ? 0 : bottom
+}
