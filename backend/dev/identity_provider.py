@@ -46,7 +46,8 @@ def build_claims(*, provider: str, nonce: str, email: str) -> dict[str, Any]:
 
 
 def sign_claims(claims: dict[str, Any]) -> str:
-    return jwt.encode(claims, get_signing_key(), algorithm="RS256", headers={"kid": KEY_ID})
+    key = jwt.Key.load(get_signing_key(), "RS256")
+    return jwt.encode(claims, key, algorithm="RS256", headers={"kid": KEY_ID})
 
 
 def serve_key_set(request: HttpRequest) -> JsonResponse:

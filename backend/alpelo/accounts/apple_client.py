@@ -39,7 +39,7 @@ def _create_client_secret(client_id: str) -> str:
             "iat": now,
             "exp": now + timedelta(minutes=5),
         },
-        settings.APPLE_SIGN_IN_PRIVATE_KEY,
+        jwt.Key.load(settings.APPLE_SIGN_IN_PRIVATE_KEY, "ES256"),
         algorithm="ES256",
         headers={"kid": settings.APPLE_SIGN_IN_KEY_ID},
     )

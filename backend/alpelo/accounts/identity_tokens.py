@@ -91,7 +91,7 @@ def _decode_token(
     try:
         return jwt.decode(
             identity_token,
-            _get_jwks_client(jwks_url).get_signing_key_from_jwt(identity_token).key,
+            _get_jwks_client(jwks_url).get_signing_key_from_jwt(identity_token),
             algorithms=["RS256"],
             issuer=issuers,
             audience=audiences,

@@ -46,7 +46,7 @@ def test_the_client_secret_is_an_es256_token_of_the_team(
 
     secret = jwt.decode_complete(
         provider_server.form_by_path["/token"]["client_secret"],
-        apple_private_key.public_key(),
+        jwt.Key.load(apple_private_key.public_key(), "ES256"),
         algorithms=["ES256"],
         audience="https://appleid.apple.com",
     )

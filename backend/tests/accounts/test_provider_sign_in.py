@@ -109,7 +109,8 @@ def test_a_wrongly_signed_token_is_refused(
     provider: str, key: Any, algorithm: str, key_id: str
 ) -> None:
     nonce, claims = start_sign_in(provider)
-    token = jwt.encode(claims, key, algorithm=algorithm, headers={"kid": key_id})
+    signing_key = jwt.Key.load(key, algorithm) if key else ""
+    token = jwt.encode(claims, signing_key, algorithm=algorithm, headers={"kid": key_id})
 
     outcome = get_outcome(provider, {"nonce": nonce, "identity_token": token})
 

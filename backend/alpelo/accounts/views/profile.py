@@ -5,6 +5,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from alpelo.accounts.authentication import get_user
+from alpelo.accounts.deletion import delete_account
 from alpelo.accounts.serializers import AccountSerializer, ProfileSerializer, UserSerializer
 from alpelo.accounts.services import update_profile
 from alpelo.core.validation import validate_body
@@ -24,3 +25,9 @@ class ProfileView(APIView):
     def patch(self, request: Request) -> Response:
         changes = validate_body(ProfileSerializer, request, partial=True)
         return Response(UserSerializer(update_profile(user=get_user(request), **changes)).data)
+
+    @extend_schema(responses={204: None})
+    def delete(self, request: Request) -> Response:
+        """Deletes the account. 409 ownership_transfer_required while it owns a household."""
+        delete_account(user=get_user(request))
+        return Response(status=204)
