@@ -1141,6 +1141,23 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: me_destroy
+      description: Deletes the account. 409 ownership_transfer_required while it owns
+        a household.
+      tags:
+      - me
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /memberships/{id}:
     patch:
       operationId: memberships_partial_update
