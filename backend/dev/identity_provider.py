@@ -9,6 +9,7 @@ from cryptography.hazmat.primitives.asymmetric import rsa
 from django.conf import settings
 from django.http import HttpRequest, JsonResponse
 from django.utils import timezone
+from django.views.decorators.csrf import csrf_exempt
 from jwt.algorithms import RSAAlgorithm
 from rest_framework import serializers
 from rest_framework.request import Request
@@ -52,6 +53,12 @@ def sign_claims(claims: dict[str, Any]) -> str:
 
 def serve_key_set(request: HttpRequest) -> JsonResponse:
     return JsonResponse(build_key_set())
+
+
+@csrf_exempt
+def answer_apple_request(request: HttpRequest) -> JsonResponse:
+    """Accept any code exchange or revocation."""
+    return JsonResponse({"refresh_token": "development-refresh-token"})
 
 
 class IdentityTokenSerializer(serializers.Serializer[None]):

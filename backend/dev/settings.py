@@ -3,6 +3,7 @@
 import dev.environment  # noqa: F401  # isort: skip
 from config.settings import *
 from config.settings import INSTALLED_APPS, MIDDLEWARE, PUBLIC_URL, RATE_LIMITS
+from dev.private_keys import generate_es256_private_key
 
 ALLOWED_HOSTS = ["*"]
 SECURE_SSL_REDIRECT = False
@@ -25,4 +26,6 @@ RATE_LIMITS = {scope: (10_000, window) for scope, (_, window) in RATE_LIMITS.ite
 
 # dev/identity_provider.py stands in for Apple and Google.
 APPLE_JWKS_URL = GOOGLE_JWKS_URL = f"{PUBLIC_URL}/dev/identity-keys"
+APPLE_AUTH_URL = f"{PUBLIC_URL}/dev/apple"
+APPLE_SIGN_IN_PRIVATE_KEY = generate_es256_private_key()
 GOOGLE_CLIENT_IDS = ["development-client"]

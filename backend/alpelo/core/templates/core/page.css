@@ -31,7 +31,7 @@ a { color: var(--primary); }
 .page-header p { margin: 4px 0 0; }
 .page-header nav { display: flex; align-items: center; justify-content: space-between; margin-bottom: 20px; }
 .page-header nav a { padding: 10px 0 10px 16px; color: inherit; font-weight: 500; }
-.brand { display: flex; align-items: center; gap: 10px; font-size: 1.25rem; font-weight: 700; }
+.brand { display: flex; align-items: center; gap: 4px; font-size: 1.25rem; font-weight: 700; }
 .brand svg { width: 36px; height: 36px; }
 main.column { margin-top: -32px; }
 .card { margin-bottom: 12px; padding: 20px; border-radius: 16px; background: var(--card); box-shadow: 0 1px 4px rgb(34 88 119 / 12%); }
