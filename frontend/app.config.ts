@@ -92,7 +92,8 @@ function createPlugins(variant: Variant): ExpoConfig['plugins'] {
     ['./plugins/with_notification_icon', { icon: './assets/notification_icon.png' }]
   ]
   // This plugin adds a source map upload to release builds, which fails without an account.
-  const { SENTRY_ORG: organization, SENTRY_PROJECT: project } = process.env
+  const organization = process.env.SENTRY_ORG
+  const project = process.env.SENTRY_PROJECT
   if (organization) plugins.push(['@sentry/react-native/expo', { organization, project }])
   return plugins
 }
