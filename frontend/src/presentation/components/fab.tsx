@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native'
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
@@ -6,6 +7,7 @@ import { colors, radius, shadows, spacing } from '@/theme/tokens'
 
 import type { LabelledAction } from './option'
 import { Touchable } from './touchable'
+import { registerFocusedFab } from './use_focused_fab_count'
 
 const FAB_SIZE = 56
 
@@ -13,6 +15,8 @@ const FAB_SIZE = 56
 export const FAB_CLEARANCE = FAB_SIZE + 2 * spacing.lg
 
 export function Fab({ label, onPress, icon: Icon = Plus }: LabelledAction): ReactElement {
+  useFocusEffect(registerFocusedFab)
+
   return (
     <Touchable aria-label={label} onPress={() => onPress()} style={styles.fab}>
       <Icon color={colors.onPrimary} size={28} />

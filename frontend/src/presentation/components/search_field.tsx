@@ -1,8 +1,8 @@
 import Search from 'lucide-react-native/icons/search'
 import X from 'lucide-react-native/icons/x'
-import type { ComponentType, ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native'
+import { StyleSheet, TextInput, View } from 'react-native'
 
 import { colors, radius, spacing } from '@/theme/tokens'
 
@@ -13,21 +13,14 @@ interface SearchFieldProps {
   value: string
   onChange: (value: string) => void
   label: string
-  /** Inside a Sheet, pass `BottomSheetTextInput` so that the sheet moves above the keyboard. */
-  inputComponent?: ComponentType<TextInputProps>
 }
 
-export function SearchField({
-  value,
-  onChange,
-  label,
-  inputComponent: Input = TextInput
-}: SearchFieldProps): ReactElement {
+export function SearchField({ value, onChange, label }: SearchFieldProps): ReactElement {
   const { t } = useTranslation()
   return (
     <View style={[inputStyles.frame, styles.frame]}>
       <Search color={colors.textSecondary} size={20} />
-      <Input
+      <TextInput
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors.textSecondary}

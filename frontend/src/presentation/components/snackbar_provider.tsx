@@ -7,12 +7,14 @@ import { colors, MINIMUM_TOUCH_SIZE, radius, shadows, spacing } from '@/theme/to
 
 import { AppText } from './app_text'
 import { Touchable } from './touchable'
+import { useFocusedFabCount } from './use_focused_fab_count'
 import { SnackbarContext, type SnackbarOptions } from './use_snackbar'
 
 const DURATION_MS = 4000
 const DURATION_WITH_ACTION_MS = 8000
 /** Clears the tab bar and a page's footer button. */
 const BOTTOM_OFFSET = 84
+const BOTTOM_OFFSET_ABOVE_FAB = 148
 
 interface SnackbarProviderProps {
   children: ReactNode
@@ -21,6 +23,7 @@ interface SnackbarProviderProps {
 export function SnackbarProvider({ children }: SnackbarProviderProps): ReactElement {
   const [snackbar, setSnackbar] = useState<SnackbarOptions | null>(null)
   const insets = useSafeAreaInsets()
+  const bottomOffset = useFocusedFabCount() > 0 ? BOTTOM_OFFSET_ABOVE_FAB : BOTTOM_OFFSET
   const action = snackbar?.action
 
   useEffect(() => {
@@ -35,7 +38,7 @@ export function SnackbarProvider({ children }: SnackbarProviderProps): ReactElem
     <SnackbarContext value={setSnackbar}>
       {children}
       {snackbar && (
-        <View role="status" style={[styles.layer, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+        <View role="status" style={[styles.layer, { bottom: insets.bottom + bottomOffset }]}>
           <Animated.View entering={FadeInDown.duration(180)}>
             <View style={styles.snackbar}>
               <AppText variant="label" color={colors.onPrimary} style={styles.message}>

@@ -17,7 +17,7 @@ import {
 
 export const SYRINGE_AND_VIAL = [
   groupShapes(
-    'translate(14 -62) rotate(24)',
+    'translate(-4 -58) rotate(20)',
     strokePath('M0-34v-18', paint.slateShade, 2),
     drawRect(-4, -37, 8, 9, 2, paint.navy),
     strokePath('M0 26v17M-9 44h18', paint.navy, 5),
@@ -74,7 +74,7 @@ export const VET_BAG = [
   strokePath('M-13-52v-8q0-6 6-6H7q6 0 6 6v8', paint.navy, 5),
   drawRect(-37, -54, 74, 54, 11, paint.blue),
   drawCircle(0, -27, 17, paint.white),
-  drawCross(0, -27, 8, paint.red),
+  drawCross(0, -27, 8, paint.green),
   mirrorShapes(drawRect(24, -54, 6, 54, 0, paint.sky)),
   strokePath('M-24-90h13l5-11 9 21 6-14 3 4h14', paint.red, 3)
 ].join('')
@@ -94,7 +94,7 @@ export const FOOD_BOWL = [
 export const CLINIC_BUILDING = [
   drawRect(-36, -68, 72, 68, 4, paint.white),
   drawRect(-41, -76, 82, 12, 5, paint.blue),
-  drawCircle(0, -82, 18, paint.red),
+  drawCircle(0, -82, 18, paint.green),
   drawCross(0, -82, 8, paint.white),
   fillPath('M-11 0v-20a11 11 0 0 1 22 0V0Z', paint.navy),
   mirrorShapes(drawRect(13, -54, 16, 15, 3, paint.sky), drawEllipse(31, -6, 12, 9, paint.green)),
