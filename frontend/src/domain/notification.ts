@@ -1,6 +1,6 @@
 /** What a tap on a notification opens. */
 export type NotificationTarget =
-  | { kind: 'home' }
+  | { kind: 'home'; householdId?: string }
   | { kind: 'dose'; householdId: string; petId: string; doseId: string }
   | {
       kind: 'due_item'

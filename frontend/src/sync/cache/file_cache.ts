@@ -1,0 +1,132 @@
+import { createStore } from 'zustand/vanilla'
+
+import type { ApiClient } from '@/api/api_client'
+import type { Row } from '@/domain/records'
+import type { FileStore } from '@/platform/file_store'
+
+import { throwStorageError } from '../storage/storage_error'
+
+const CONTENT_TYPES = { jpg: 'image/jpeg', pdf: 'application/pdf' }
+
+export interface FileReference {
+  householdId: string
+  key: string
+  extension: keyof typeof CONTENT_TYPES
+}
+
+interface FileCacheOptions {
+  files: FileStore
+  api: ApiClient
+  userId: string
+  createId(): string
+}
+
+export function getAccountDirectory(userId: string): string {
+  return `accounts/${userId}`
+}
+
+/** Returns the photo, sticker or document that `row` refers to. */
+export function getFileReference(row: Row): FileReference | null {
+  const householdId = row.household_id
+  if ('file_key' in row) return { householdId, key: row.file_key, extension: 'pdf' }
+  const key = 'photo_key' in row ? row.photo_key : 'sticker_key' in row ? row.sticker_key : null
+  return key ? { householdId, key, extension: 'jpg' } : null
+}
+
+/** The phone's copies of photos and documents: downloaded ones, and new ones awaiting upload. */
+export class FileCache {
+  /** The completed fraction of each running upload or download, by file key. */
+  readonly progress = createStore<Record<string, number | undefined>>(() => ({}))
+  private readonly downloads = new Map<string, Promise<void>>()
+
+  constructor(private readonly options: FileCacheOptions) {}
+
+  /** Keeps a new file, given as a URI or as bytes. Pass the result to `RecordWriter`. */
+  async addFile(
+    householdId: string,
+    extension: FileReference['extension'],
+    source: string | Uint8Array
+  ): Promise<FileReference> {
+    const file = { householdId, key: this.options.createId(), extension }
+    const { files } = this.options
+    const path = this.getPath(file)
+    const write =
+      typeof source === 'string' ? files.copyFromUri(source, path) : files.writeBytes(path, source)
+    await write.catch(throwStorageError)
+    return file
+  }
+
+  /** Returns a local URI for `file`, downloading it unless the phone has it. */
+  async openFile(file: FileReference): Promise<string> {
+    const { files } = this.options
+    const path = this.getPath(file)
+    if (!(await files.getUri(path))) await this.downloadOnce(file)
+    const uri = await files.getUri(path)
+    if (!uri) throw new Error(`Downloaded file is missing: path=${path}`)
+    return uri
+  }
+
+  async listStoredKeys(householdId: string): Promise<string[]> {
+    const fileNames = await this.options.files.listFileNames(this.getDirectory(householdId))
+    return fileNames.map((fileName) => fileName.replace(/\.\w+$/, ''))
+  }
+
+  async uploadFile(file: FileReference): Promise<void> {
+    const { api, files } = this.options
+    await this.trackProgress(file, (onProgress) =>
+      api.transfer('/files', (request) =>
+        files.upload(this.getPath(file), {
+          ...request,
+          onProgress,
+          contentType: CONTENT_TYPES[file.extension],
+          fields: { household_id: file.householdId, key: file.key }
+        })
+      )
+    )
+  }
+
+  async deleteFile(file: FileReference): Promise<void> {
+    await this.options.files.deletePath(this.getPath(file))
+  }
+
+  async deleteHousehold(householdId: string): Promise<void> {
+    await this.options.files.deletePath(this.getDirectory(householdId))
+  }
+
+  async hasFile(file: FileReference): Promise<boolean> {
+    return (await this.options.files.getUri(this.getPath(file))) !== null
+  }
+
+  getPath(file: FileReference): string {
+    return `${this.getDirectory(file.householdId)}/${file.key}.${file.extension}`
+  }
+
+  private getDirectory(householdId: string): string {
+    return `${getAccountDirectory(this.options.userId)}/${householdId}`
+  }
+
+  private downloadOnce(file: FileReference): Promise<void> {
+    const { api, files } = this.options
+    const download =
+      this.downloads.get(file.key) ??
+      this.trackProgress(file, (onProgress) =>
+        api.transfer(`/files/${file.key}`, (request) =>
+          files.download(this.getPath(file), { ...request, onProgress })
+        )
+      ).finally(() => this.downloads.delete(file.key))
+    this.downloads.set(file.key, download)
+    return download
+  }
+
+  private async trackProgress(
+    file: FileReference,
+    runTransfer: (onProgress: (fraction: number) => void) => Promise<void>
+  ): Promise<void> {
+    this.progress.setState({ [file.key]: 0 })
+    try {
+      await runTransfer((fraction) => this.progress.setState({ [file.key]: fraction }))
+    } finally {
+      this.progress.setState({ [file.key]: undefined })
+    }
+  }
+}

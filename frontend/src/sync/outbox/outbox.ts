@@ -1,0 +1,65 @@
+import { createStore } from 'zustand/vanilla'
+
+import type { KeyValueStore } from '@/platform/key_value_store'
+
+import type { OutboxEdit } from './outbox_edit'
+import { throwStorageError } from '../storage/storage_error'
+import { parseStoredJson } from '../storage/storage_keys'
+
+/** The edits that the server has not accepted yet, one storage key each, in send order. */
+export class Outbox {
+  readonly edits = createStore<OutboxEdit[]>(() => [])
+  private nextSequence = 0
+
+  constructor(
+    private readonly storage: KeyValueStore,
+    private readonly keyPrefix: string
+  ) {}
+
+  async load(storedKeys: readonly string[]): Promise<void> {
+    const keys = storedKeys.filter((key) => key.startsWith(this.keyPrefix))
+    const entries = await this.storage.multiGet(keys)
+    this.nextSequence = Math.max(-1, ...keys.map((key) => Number(key.split('/').pop()))) + 1
+    this.publish(entries.flatMap(([, text]) => parseStoredJson<OutboxEdit>(text) ?? []))
+  }
+
+  listEdits(): OutboxEdit[] {
+    return this.edits.getState()
+  }
+
+  /** Stores the edits in one write, so that either all of them or none are queued. */
+  async append(edits: Omit<OutboxEdit, 'sequence'>[]): Promise<void> {
+    await this.put(edits.map((edit) => ({ ...edit, sequence: this.nextSequence++ })))
+  }
+
+  /** Stores each edit at its `sequence`, replacing the edit that is there. */
+  async put(edits: OutboxEdit[]): Promise<void> {
+    if (edits.length === 0) return
+    await this.storage
+      .multiSet(edits.map((edit) => [this.getKey(edit), JSON.stringify(edit)]))
+      .catch(throwStorageError)
+    this.publish([...this.listOtherEdits(edits), ...edits])
+  }
+
+  async remove(edits: OutboxEdit[]): Promise<void> {
+    if (edits.length === 0) return
+    await this.storage.multiRemove(edits.map((edit) => this.getKey(edit)))
+    this.publish(this.listOtherEdits(edits))
+  }
+
+  private listOtherEdits(edits: OutboxEdit[]): OutboxEdit[] {
+    const sequences = new Set(edits.map((edit) => edit.sequence))
+    return this.listEdits().filter((edit) => !sequences.has(edit.sequence))
+  }
+
+  private publish(edits: OutboxEdit[]): void {
+    this.edits.setState(
+      edits.sort((first, second) => first.sequence - second.sequence),
+      true
+    )
+  }
+
+  private getKey(edit: OutboxEdit): string {
+    return `${this.keyPrefix}${edit.sequence}`
+  }
+}

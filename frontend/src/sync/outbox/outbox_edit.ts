@@ -1,0 +1,36 @@
+import type { ErrorBody } from '@/api/api_error'
+import type { RecordType } from '@/domain/records'
+
+import type { FileReference } from '../cache/file_cache'
+
+export type EditBody = Record<string, unknown>
+
+/** One queued change to one record. This is the outbox's stored format. */
+export interface OutboxEdit {
+  /** The position in the send order. */
+  sequence: number
+  idempotencyKey: string
+  createdAt: string
+  operation: 'create' | 'update' | 'delete' | 'restore'
+  recordType: RecordType
+  recordId: string
+  householdId: string
+  petId: string | null
+  /** The record's name when the edit was made, for listing an edit whose record is gone. */
+  label: string
+  body: EditBody
+  /** Files that the server must have before `body` can refer to them. */
+  uploads: FileReference[]
+  /** The server's refusal. A rejected edit is not sent again until the user acts on it. */
+  rejection: ErrorBody | null
+}
+
+/** Returns whether `edit` must wait until `earlierEdit` has been accepted. */
+export function dependsOn(edit: OutboxEdit, earlierEdit: OutboxEdit): boolean {
+  if (edit.recordId === earlierEdit.recordId) return true
+  const makesRecordWritable =
+    earlierEdit.operation === 'create' ||
+    earlierEdit.operation === 'restore' ||
+    earlierEdit.body.active === true
+  return makesRecordWritable && [edit.petId, edit.body.clinic_id].includes(earlierEdit.recordId)
+}

@@ -1,0 +1,182 @@
+import { getPetId, type RecordFields, type RecordType, type Row } from '@/domain/records'
+
+import { createPatchBody } from './edit_body'
+import type { FileReference } from '../cache/file_cache'
+import type { Outbox } from './outbox'
+import type { EditBody, OutboxEdit } from './outbox_edit'
+import { applyEdits } from './overlay'
+import type { RecordCache } from '../cache/record_cache'
+
+export type UndoAction = () => Promise<void>
+
+type RecordIdentity = Pick<
+  OutboxEdit,
+  'recordType' | 'recordId' | 'householdId' | 'petId' | 'label'
+>
+
+interface RecordWriterOptions {
+  outbox: Outbox
+  cache: RecordCache
+  userId: string
+  createId(): string
+}
+
+/** Turns the user's changes into outbox edits. A method resolves once its edit is stored. */
+export class RecordWriter {
+  private readonly outbox: Outbox
+
+  constructor(private readonly options: RecordWriterOptions) {
+    this.outbox = options.outbox
+  }
+
+  /**
+   * Queues a new record and returns its id. Read-only `fields` are what the phone shows until the
+   * server answers; the server ignores them. `uploads` come from `FileCache.addFile`.
+   */
+  async createRecord<Type extends RecordType>(
+    recordType: Type,
+    householdId: string,
+    fields: RecordFields<Type>,
+    uploads: FileReference[] = []
+  ): Promise<string> {
+    const [recordId = ''] = await this.createRecords(recordType, householdId, [fields], uploads)
+    return recordId
+  }
+
+  /** Like `createRecord` for several records that are saved together or not at all. */
+  async createRecords<Type extends RecordType>(
+    recordType: Type,
+    householdId: string,
+    fieldsList: RecordFields<Type>[],
+    uploads: FileReference[] = []
+  ): Promise<string[]> {
+    const edits = fieldsList.map((fields) => {
+      const body = { ...fields, id: this.options.createId(), household_id: householdId }
+      return this.createEdit('create', identifyRecord(recordType, body as Row), body, uploads)
+    })
+    await this.outbox.append(edits)
+    return edits.map((edit) => edit.recordId)
+  }
+
+  /**
+   * Queues the `changes` that differ from `original`, the row that the user started from. When the
+   * record has a rejected edit, the changes correct that edit and it is sent again.
+   */
+  async updateRecord<Type extends RecordType>(
+    recordType: Type,
+    original: Row<Type>,
+    changes: Partial<RecordFields<Type>>,
+    uploads: FileReference[] = []
+  ): Promise<void> {
+    const identity = identifyRecord(recordType, { ...original, ...changes })
+    const body = createPatchBody(original, changes)
+    const edit = this.createEdit('update', identity, body, uploads)
+    const blockedEdits = this.listBlockedEdits(original.id)
+    if (blockedEdits.length > 0) await this.mergeIntoRejectedEdit(blockedEdits, edit)
+    else if (Object.keys(body).length > 0) await this.outbox.append([edit])
+  }
+
+  async deleteRecord<Type extends RecordType>(
+    recordType: Type,
+    row: Row<Type>
+  ): Promise<UndoAction> {
+    const identity = identifyRecord(recordType, row)
+    const [rejectedEdit] = this.listBlockedEdits(row.id)
+    const discardedEdits = rejectedEdit ? await this.discardEdit(rejectedEdit) : []
+    if (rejectedEdit?.operation === 'create') return () => this.outbox.put(discardedEdits)
+
+    await this.outbox.append([this.createEdit('delete', identity)])
+    return () => this.outbox.append([this.createEdit('restore', identity), ...discardedEdits])
+  }
+
+  /** Sends a rejected edit again, restoring its record first if another member deleted it. */
+  async retryEdit(edit: OutboxEdit): Promise<void> {
+    const retriedEdit = { ...edit, idempotencyKey: this.options.createId(), rejection: null }
+    if (edit.operation !== 'update' || edit.rejection?.code !== 'record_deleted') {
+      return this.outbox.put([retriedEdit])
+    }
+    const [, ...laterEdits] = this.listBlockedEdits(edit.recordId)
+    await this.outbox.append([this.createEdit('restore', edit), retriedEdit, ...laterEdits])
+    await this.outbox.remove([edit, ...laterEdits])
+  }
+
+  /** Returns `edit` and, when it creates a record, the edits that need that record. */
+  listEditsToDiscard(edit: OutboxEdit): OutboxEdit[] {
+    if (edit.operation !== 'create') return [edit]
+    return this.outbox
+      .listEdits()
+      .filter(({ recordId, petId }) => [recordId, petId].includes(edit.recordId))
+  }
+
+  async discardEdit(edit: OutboxEdit): Promise<OutboxEdit[]> {
+    const edits = this.listEditsToDiscard(edit)
+    await this.outbox.remove(edits)
+    return edits
+  }
+
+  /** Returns the record's rejected edit followed by its later edits, none of which was sent. */
+  private listBlockedEdits(recordId: string): OutboxEdit[] {
+    const edits = this.outbox.listEdits().filter((edit) => edit.recordId === recordId)
+    const rejectedIndex = edits.findIndex((edit) => edit.rejection !== null)
+    return rejectedIndex < 0 ? [] : edits.slice(rejectedIndex)
+  }
+
+  private async mergeIntoRejectedEdit(
+    blockedEdits: OutboxEdit[],
+    correction: Omit<OutboxEdit, 'sequence'>
+  ): Promise<void> {
+    const [rejectedEdit, ...laterEdits] = blockedEdits as [OutboxEdit, ...OutboxEdit[]]
+    if (rejectedEdit.operation === 'delete' || rejectedEdit.operation === 'restore') {
+      // The user kept the record: a refused deletion is withdrawn, a refused restore retried.
+      await this.outbox.append([correction])
+      if (rejectedEdit.operation === 'restore') return this.retryEdit(rejectedEdit)
+      return this.outbox.remove([rejectedEdit])
+    }
+
+    const { recordType, recordId, householdId, petId } = rejectedEdit
+    const filter = { householdId, petId: petId ?? undefined }
+    const cachedRows = this.options.cache.peekRows(recordType, filter) ?? []
+    const serverRow = cachedRows.find((row) => row.id === recordId)
+    const edits = [...blockedEdits, { ...correction, sequence: rejectedEdit.sequence }]
+    const [mergedRow = {}] = applyEdits(serverRow ? [serverRow] : [], edits, this.options.userId)
+    const body: EditBody = serverRow ? createPatchBody(serverRow, mergedRow) : { ...mergedRow }
+    const uploads = edits
+      .flatMap((edit) => edit.uploads)
+      .filter((file) => Object.values(body).includes(file.key))
+    const operation = serverRow ? 'update' : 'create'
+    await this.outbox.put([
+      { ...correction, sequence: rejectedEdit.sequence, operation, body, uploads }
+    ])
+    await this.outbox.remove(laterEdits)
+  }
+
+  private createEdit(
+    operation: OutboxEdit['operation'],
+    identity: RecordIdentity,
+    body: EditBody = {},
+    uploads: FileReference[] = []
+  ): Omit<OutboxEdit, 'sequence'> {
+    return {
+      ...identity,
+      operation,
+      body,
+      uploads,
+      idempotencyKey: this.options.createId(),
+      createdAt: new Date().toISOString(),
+      rejection: null
+    }
+  }
+}
+
+const LABEL_FIELDS = ['name', 'title', 'medicine', 'product', 'reason', 'food']
+
+function identifyRecord(recordType: RecordType, row: Row): RecordIdentity {
+  const labelField = LABEL_FIELDS.find((field) => field in row)
+  return {
+    recordType,
+    recordId: row.id,
+    householdId: row.household_id,
+    petId: getPetId(row),
+    label: labelField ? String((row as EditBody)[labelField]) : ''
+  }
+}
