@@ -1,0 +1,7 @@
+import type { RecordViews } from '../records/record_views'
+
+export const DEWORMING_VIEWS: RecordViews<'dewormings'> = {
+  Tab: () => null,
+  Form: () => null,
+  Detail: () => null
+}

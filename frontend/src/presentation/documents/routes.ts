@@ -1,0 +1,5 @@
+import { type ScreenDefinition } from '../navigation/screen_definition'
+
+export type DocumentRoutes = Record<never, never>
+
+export const DOCUMENT_SCREENS: ScreenDefinition[] = []

@@ -1,0 +1,103 @@
+import Plus from 'lucide-react-native/icons/plus'
+import { useState, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, StyleSheet, View } from 'react-native'
+
+import { useActivePets, useHousehold } from '@/sync/hooks/use_household'
+import { colors, spacing } from '@/theme/tokens'
+
+import { IconTile } from '../../components/icon_tile'
+import { Sheet } from '../../components/sheet'
+import { useAppNavigation } from '../../navigation/use_app_navigation'
+import { useAddPet } from '../../pets/use_add_pet'
+import { PetPhoto } from '../../records/components/pet_photo'
+import { LOGGED_TYPES, RECORD_KINDS, type LoggedType } from '../../records/record_kinds'
+import { SheetChoice } from './sheet_choice'
+
+const AVATAR_SIZE = 56
+
+interface AddRecordSheetProps {
+  isOpen: boolean
+  onClose(): void
+}
+
+/** Asks for the pet and then for the record type. */
+export function AddRecordSheet({ isOpen, onClose }: AddRecordSheetProps): ReactNode {
+  const { t } = useTranslation(['home', 'records'])
+  const navigation = useAppNavigation()
+  const { isOwner } = useHousehold()
+  const pets = useActivePets()
+  const addPet = useAddPet()
+  const [chosenPetId, setChosenPetId] = useState<string | null>(null)
+  const pet = pets.find(({ id }) => id === chosenPetId) ?? pets[0]
+  if (!pet) return null
+
+  function openRecordForm(recordType: LoggedType, petId: string): void {
+    onClose()
+    navigation.navigate('RecordForm', { recordType, petId })
+  }
+
+  function openPetForm(): void {
+    onClose()
+    void addPet()
+  }
+
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={t('add.forPet', { name: pet.name })}>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+        {pets.map((option) => (
+          <SheetChoice
+            key={option.id}
+            label={option.name}
+            isSelected={option.id === pet.id}
+            onPress={() => setChosenPetId(option.id)}
+            style={styles.pet}
+          >
+            <PetPhoto pet={option} size={AVATAR_SIZE} />
+          </SheetChoice>
+        ))}
+        {isOwner && (
+          <SheetChoice label={t('add.newPet')} onPress={openPetForm} style={styles.pet}>
+            <View style={styles.addCircle}>
+              <Plus color={colors.primary} size={24} />
+            </View>
+          </SheetChoice>
+        )}
+      </ScrollView>
+      <View style={styles.types}>
+        {LOGGED_TYPES.map((recordType) => (
+          <SheetChoice
+            key={recordType}
+            label={t(`records:types.${recordType}.name`)}
+            onPress={() => openRecordForm(recordType, pet.id)}
+            style={styles.type}
+          >
+            <IconTile {...RECORD_KINDS[recordType]} size={48} />
+          </SheetChoice>
+        ))}
+      </View>
+    </Sheet>
+  )
+}
+
+const styles = StyleSheet.create({
+  pet: { width: 84 },
+  addCircle: {
+    width: AVATAR_SIZE,
+    height: AVATAR_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderColor: colors.accent,
+    borderRadius: AVATAR_SIZE / 2
+  },
+  types: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider
+  },
+  type: { width: '33.3%' }
+})

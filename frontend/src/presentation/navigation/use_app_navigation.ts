@@ -1,0 +1,8 @@
+import { useNavigation } from '@react-navigation/native'
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack'
+
+import type { RootRoutes } from './root_routes'
+
+export function useAppNavigation(): NativeStackNavigationProp<RootRoutes> {
+  return useNavigation<NativeStackNavigationProp<RootRoutes>>()
+}

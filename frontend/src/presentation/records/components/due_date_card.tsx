@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+
+import type { CalendarDate } from '@/domain/calendar_date'
+import { useFormatters } from '@/i18n/use_formatters'
+import { colors, spacing } from '@/theme/tokens'
+
+import { AppText } from '../../components/app_text'
+import { Card } from '../../components/card'
+
+interface DueDateCardProps {
+  label: string
+  date: CalendarDate
+  message: string
+  isOverdue?: boolean
+}
+
+export function DueDateCard({ label, date, message, isOverdue }: DueDateCardProps): ReactNode {
+  const { formatDate } = useFormatters()
+  const color = isOverdue ? colors.danger : undefined
+  return (
+    <Card variant="tinted" style={[styles.card, isOverdue && styles.overdue]}>
+      <AppText variant="caption" color={color}>
+        {label}
+      </AppText>
+      <AppText variant="title" color={color}>
+        {formatDate(date, 'long')}
+      </AppText>
+      <AppText variant="caption">{message}</AppText>
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs },
+  overdue: { backgroundColor: colors.dangerTint }
+})

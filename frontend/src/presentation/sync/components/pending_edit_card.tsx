@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import { useFormatters } from '@/i18n/use_formatters'
+import { useRecords } from '@/sync/hooks/use_records'
+import type { OutboxEdit } from '@/sync/outbox/outbox_edit'
+import { colors, spacing } from '@/theme/tokens'
+
+import { AppText } from '../../components/app_text'
+import { Badge } from '../../components/badge'
+import { Card } from '../../components/card'
+import { describeRejection } from '../describe_rejection'
+import { RejectedEditActions } from './rejected_edit_actions'
+
+interface PendingEditCardProps {
+  edit: OutboxEdit
+}
+
+export function PendingEditCard({ edit }: PendingEditCardProps): ReactNode {
+  const { t } = useTranslation(['sync', 'records'])
+  const { formatDateTime } = useFormatters()
+  const pet = useRecords('pets').rows.find(({ id }) => id === edit.petId)
+  const title = [t(`records:types.${edit.recordType}.name`), edit.label, pet?.name]
+
+  return (
+    <Card>
+      <View style={styles.heading}>
+        <AppText variant="bodyMedium">{title.filter(Boolean).join(' · ')}</AppText>
+        <AppText variant="caption">
+          {t(`outbox.operations.${edit.operation}`)} · {formatDateTime(new Date(edit.createdAt))}
+        </AppText>
+        <Badge
+          tone={edit.rejection ? 'danger' : 'warning'}
+          label={t(edit.rejection ? 'badge.rejected' : 'badge.pending')}
+        />
+      </View>
+      {edit.rejection && (
+        <>
+          <AppText variant="body" color={colors.danger}>
+            {describeRejection(edit.rejection)}
+          </AppText>
+          <RejectedEditActions edit={edit} />
+        </>
+      )}
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({ heading: { alignItems: 'flex-start', gap: spacing.xs } })

@@ -1,0 +1,7 @@
+import type { RecordViews } from '../records/record_views'
+
+export const TREATMENT_VIEWS: RecordViews<'treatments'> = {
+  Tab: () => null,
+  Form: () => null,
+  Detail: () => null
+}

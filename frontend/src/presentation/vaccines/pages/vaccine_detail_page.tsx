@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { getVaccineDueDate, listCurrentVaccines, type DueItem } from '@/domain/due_items'
+import { getVaccineName } from '@/i18n/record_names'
+import { useFormatters } from '@/i18n/use_formatters'
+import { useCatalog } from '@/sync/hooks/use_account'
+import { useCanRecord } from '@/sync/hooks/use_household'
+
+import { Banner } from '../../components/banner'
+import { Note } from '../../components/note'
+import { useAppNavigation } from '../../navigation/use_app_navigation'
+import { DueSection } from '../../records/components/due_section'
+import { RecordDetail } from '../../records/components/record_detail'
+import { RenewButton } from '../../records/components/renew_button'
+import type { RecordDetailProps } from '../../records/record_views'
+
+export function VaccineDetailPage({
+  pet,
+  record,
+  records
+}: RecordDetailProps<'vaccines'>): ReactNode {
+  const { t } = useTranslation('vaccines')
+  const { formatDate } = useFormatters()
+  const navigation = useAppNavigation()
+  const catalog = useCatalog()
+  const canRecord = useCanRecord(pet)
+  const isCurrent = listCurrentVaccines(catalog, records).includes(record)
+  const dueOn = getVaccineDueDate(record)
+  const item: DueItem | null = isCurrent && dueOn ? { recordType: 'vaccines', record, dueOn } : null
+  const addDateAction = {
+    label: t('noDate.action'),
+    onPress: () =>
+      navigation.navigate('RecordForm', {
+        recordType: 'vaccines',
+        petId: pet.id,
+        recordId: record.id
+      })
+  }
+
+  return (
+    <RecordDetail
+      recordType="vaccines"
+      pet={pet}
+      record={record}
+      title={getVaccineName(catalog, record)}
+      lines={[
+        { label: t('fields.givenOn'), value: formatDate(record.given_on, 'long') },
+        { label: t('fields.product'), value: record.product },
+        { label: t('fields.batch'), value: record.batch }
+      ]}
+      footer={item && canRecord && <RenewButton item={item} size="large" />}
+    >
+      {item && (
+        <DueSection
+          pet={pet}
+          item={item}
+          message={t(record.vet_next ? 'next.vetMessage' : 'next.suggestedMessage')}
+        />
+      )}
+      {isCurrent && !dueOn && (
+        <Banner
+          tone="warning"
+          title={t('noDate.title')}
+          message={t('noDate.message')}
+          action={canRecord ? addDateAction : undefined}
+        />
+      )}
+      {!isCurrent && <Note text={t('superseded')} />}
+    </RecordDetail>
+  )
+}

@@ -1,0 +1,140 @@
+import type { CalendarDate } from '@/domain/calendar_date'
+import type { RecordFields } from '@/domain/records'
+import {
+  findGroupByName,
+  findScheduleEntry,
+  getSuggestedDate,
+  hasSeries,
+  inferDoseKind,
+  listVaccineGroups,
+  selectScheduleEntry,
+  type DoseKind,
+  type ScheduleEntry,
+  type VaccineCatalog,
+  type VaccineGroup
+} from '@/domain/vaccine_schedule'
+
+import type { RecordFormProps } from '../records/record_views'
+
+/** The chip for a vaccine that is not in the schedule. */
+export const OTHER_GROUP = 'other'
+
+export interface VaccineFormValues {
+  groups: string[]
+  name: string
+  given_on: CalendarDate | null
+  /** The user's own choice. While it is null, the kind follows from the pet's age and history. */
+  dose_kind: DoseKind | null
+  product: string
+  batch: string
+  vet_next: CalendarDate | null
+}
+
+export interface VaccineFormContext extends RecordFormProps<'vaccines'> {
+  catalog: VaccineCatalog
+}
+
+/** One vaccine that the form would save. `group` is absent for free text. */
+export interface VaccineChoice {
+  group?: VaccineGroup
+  entry?: ScheduleEntry
+  suggestedNext: CalendarDate | null
+}
+
+export function getInitialValues(
+  context: VaccineFormContext,
+  today: CalendarDate
+): VaccineFormValues {
+  const { catalog, pet, record, renewedRecord, vaccineGroup } = context
+  const source = record ?? renewedRecord
+  const entry = findScheduleEntry(catalog, source?.schedule_code ?? null)
+  const isFreeText = source ? !entry : listVaccineGroups(catalog, pet.species).length === 0
+  const group = isFreeText ? OTHER_GROUP : (entry?.vaccine_group ?? vaccineGroup)
+  const isKindStored = record && entry && hasSeries(catalog, entry.vaccine_group)
+  const storedKind = entry?.is_series ? 'series' : 'booster'
+  return {
+    groups: group ? [group] : [],
+    name: source && isFreeText ? source.name : '',
+    given_on: record?.given_on ?? today,
+    dose_kind: isKindStored ? storedKind : null,
+    product: record?.product ?? '',
+    batch: record?.batch ?? '',
+    vet_next: record?.vet_next ?? null
+  }
+}
+
+/** Returns the selected groups. A typed name that is a group's synonym selects that group. */
+export function listSelectedGroups(
+  { catalog, pet }: VaccineFormContext,
+  values: VaccineFormValues
+): { groups: VaccineGroup[]; hasFreeText: boolean } {
+  const speciesGroups = listVaccineGroups(catalog, pet.species)
+  const hasOther = values.groups.includes(OTHER_GROUP)
+  const typedGroup = hasOther ? findGroupByName(speciesGroups, values.name) : undefined
+  return {
+    groups: speciesGroups.filter(
+      (group) => group === typedGroup || values.groups.includes(group.code)
+    ),
+    hasFreeText: hasOther && !typedGroup
+  }
+}
+
+/** Returns the chosen or implied dose kind; null when it must be asked; undefined when unneeded. */
+export function getDoseKind(
+  context: VaccineFormContext,
+  values: VaccineFormValues
+): DoseKind | null | undefined {
+  const { catalog, pet, history } = context
+  const seriesGroups = listSelectedGroups(context, values).groups.filter((group) =>
+    hasSeries(catalog, group.code)
+  )
+  if (seriesGroups.length === 0) return undefined
+  if (values.dose_kind || !values.given_on) return values.dose_kind
+  const dose = { birthDate: pet.birth_date, givenOn: values.given_on, history }
+  const [kind = null, ...otherKinds] = seriesGroups.map((group) =>
+    inferDoseKind(catalog, group.code, dose)
+  )
+  return otherKinds.every((otherKind) => otherKind === kind) ? kind : null
+}
+
+export function listChoices(
+  context: VaccineFormContext,
+  values: VaccineFormValues
+): VaccineChoice[] {
+  const { catalog, record } = context
+  const { groups, hasFreeText } = listSelectedGroups(context, values)
+  const doseKind = getDoseKind(context, values) ?? null
+  const storedEntry = findScheduleEntry(catalog, record?.schedule_code ?? null)
+  const choices = groups.map((group): VaccineChoice => {
+    const selectedEntry = selectScheduleEntry(catalog, group.code, doseKind)
+    // A group can have two series entries, and an edit keeps the one that was stored.
+    const keepsEntry =
+      storedEntry?.vaccine_group === group.code &&
+      storedEntry.is_series === selectedEntry?.is_series
+    const entry = keepsEntry ? storedEntry : selectedEntry
+    const suggestedNext = entry && values.given_on ? getSuggestedDate(entry, values.given_on) : null
+    return { group, entry, suggestedNext }
+  })
+  return hasFreeText ? [...choices, { suggestedNext: null }] : choices
+}
+
+/** Returns one record per choice, since one injection can cover several groups. */
+export function listVaccineFields(
+  context: VaccineFormContext,
+  values: VaccineFormValues & { given_on: CalendarDate },
+  language: keyof VaccineGroup['name']
+): RecordFields<'vaccines'>[] {
+  const { pet, record } = context
+  return listChoices(context, values).map(({ group, entry, suggestedNext }) => ({
+    pet_id: pet.id,
+    name: group?.name[language] ?? values.name,
+    schedule_code: entry?.code ?? null,
+    given_on: values.given_on,
+    product: values.product,
+    batch: values.batch,
+    suggested_next: suggestedNext,
+    vet_next: values.vet_next,
+    sticker_key: record?.sticker_key ?? null,
+    is_dismissed: Boolean(record?.is_dismissed) && values.vet_next === record?.vet_next
+  }))
+}

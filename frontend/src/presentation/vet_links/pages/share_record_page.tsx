@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react'
+
+export function ShareRecordPage(): ReactNode {
+  return null
+}

@@ -1,0 +1,5 @@
+import type { Pet } from '@/domain/records'
+
+export function useLatestWeightText(_pet: Pet): string | null {
+  return null
+}
