@@ -80,7 +80,7 @@ export class AppRuntime {
     this.state.setState({ session: null, account: null, hasSessionExpired: false })
   }
 
-  async updateUser(changes: Schemas['PatchedMembershipRequest']): Promise<void> {
+  async updateUser(changes: Schemas['PatchedProfileRequest']): Promise<void> {
     await this.storeUser(await this.api.request('patch', '/me', { body: changes }))
   }
 
