@@ -7,7 +7,10 @@ from pytest_django import Settings
 from rest_framework.test import APIClient
 
 from alpelo.accounts.models import User
+from alpelo.households.models import Household
+from alpelo.pets.models import Pet
 from tests.accounts.factories import create_client, create_user
+from tests.factories import create_household, create_pet
 
 
 @pytest.fixture(autouse=True)
@@ -35,3 +38,14 @@ def user_client(user: User) -> APIClient:
 @pytest.fixture
 def anonymous_client(db: None) -> APIClient:
     return create_client()
+
+
+@pytest.fixture
+def household(user: User) -> Household:
+    """A household on the free plan. `user` owns it, so `user_client` acts as its owner."""
+    return create_household(owner=user)
+
+
+@pytest.fixture
+def pet(household: Household) -> Pet:
+    return create_pet(household)

@@ -76,7 +76,7 @@ def require_feature(*, plan: str, feature: Feature) -> None:
 
 
 def _get_plan_name(plan: PlanDefinition) -> str:
-    return plan["name"]["en" if get_language().startswith("en") else "es"]
+    return plan["name"]["en" if get_language() == "en" else "es"]
 
 
 def _build_error(

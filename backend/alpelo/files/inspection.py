@@ -1,17 +1,29 @@
 """Determines what an upload really is, whatever its name and declared type say."""
 
 import io
+import struct
 from dataclasses import dataclass
 
 import pikepdf
 from django.utils.translation import gettext as _
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image
 
 from alpelo.core.errors import ApiError
 from alpelo.files.models import ContentType
 
 MAX_IMAGE_MEGAPIXELS = 50
 IMAGE_QUALITY = 90
+KEPT_IMAGE_INFO = ("icc_profile", "transparency")
+# Pillow's `exif_transpose` also encodes the other tags again, which fails on a malformed one.
+EXIF_TRANSPOSITIONS: dict[object, Image.Transpose] = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 # Readers accept a PDF whose header and end marker are within this distance of the file's ends.
 PDF_MARKER_RANGE_BYTES = 1024
 
@@ -48,16 +60,16 @@ def _clean_image(content: bytes, content_type: ContentType) -> InspectedFile:
         with Image.open(io.BytesIO(content), formats=[image_format]) as image:
             if image.width * image.height > MAX_IMAGE_MEGAPIXELS * 1_000_000:
                 raise _build_image_too_large_error()
-            ImageOps.exif_transpose(image, in_place=True)
-            image.info = {
-                name: value
-                for name, value in image.info.items()
-                if name in {"icc_profile", "transparency"}
-            }
-            image.save(output, image_format, quality=IMAGE_QUALITY, **image.info)
+            transposition = EXIF_TRANSPOSITIONS.get(image.getexif().get(ExifTags.Base.Orientation))
+            upright_image = (
+                image.copy() if transposition is None else image.transpose(transposition)
+            )
+        upright_image.info = {key: image.info[key] for key in KEPT_IMAGE_INFO if key in image.info}
+        color_profile = image.info.get("icc_profile")
+        upright_image.save(output, image_format, quality=IMAGE_QUALITY, icc_profile=color_profile)
     except Image.DecompressionBombError:
         raise _build_image_too_large_error() from None
-    except (OSError, SyntaxError, ValueError):
+    except (OSError, SyntaxError, ValueError, struct.error):
         raise _build_damaged_error() from None
     return InspectedFile(output.getvalue(), content_type, pages=None)
 

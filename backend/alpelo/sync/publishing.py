@@ -3,7 +3,8 @@
 from uuid import UUID
 
 from asgiref.sync import async_to_sync
-from channels.layers import get_channel_layer
+from channels import DEFAULT_CHANNEL_LAYER
+from channels.layers import channel_layers
 from django.db import transaction
 
 
@@ -29,7 +30,7 @@ def publish_access_change(*, user_id: UUID) -> None:
 
 def _send_on_commit(group: str, event: dict[str, str | int]) -> None:
     def send_event() -> None:
-        async_to_sync(get_channel_layer().group_send)(group, event)
+        async_to_sync(channel_layers[DEFAULT_CHANNEL_LAYER].group_send)(group, event)
 
     # With `robust`, a Redis failure is logged and the committed write still succeeds.
     transaction.on_commit(send_event, robust=True)

@@ -17,9 +17,9 @@ TOMBSTONE_RETENTION = timedelta(days=30)
 IDEMPOTENCY_KEY_RETENTION = timedelta(days=180)
 
 PURGED_MODELS: list[type[HouseholdRecord]] = [
-    serializer_class.Meta.model
+    serializer_class.get_model()
     for serializer_class in RECORD_SERIALIZERS.values()
-    if issubclass(serializer_class.Meta.model, HouseholdRecord)
+    if issubclass(serializer_class.get_model(), HouseholdRecord)
 ]
 
 

@@ -34,6 +34,6 @@ SERIALIZER_CLASSES: tuple[type[RecordSerializer[Any]], ...] = (
 )
 
 RECORD_SERIALIZERS: dict[str, type[RecordSerializer[Any]]] = {
-    serializer_class.Meta.model.record_type: serializer_class
+    serializer_class.get_model().record_type: serializer_class
     for serializer_class in SERIALIZER_CLASSES
 }

@@ -25,7 +25,7 @@ class RowReader:
         fields = {
             name: field for name, field in serializer_class().fields.items() if not field.write_only
         }
-        self.model = serializer_class.Meta.model
+        self.model = serializer_class.get_model()
         self.names = list(fields)
         self.columns = [str(field.source) for field in fields.values()]
         self.household_column = str(fields["household_id"].source)

@@ -36,6 +36,11 @@ class RecordSerializer(serializers.ModelSerializer[RecordT]):
     created_by = serializers.UUIDField(source="created_by_id", read_only=True, allow_null=True)
     deleted_at = serializers.DateTimeField(read_only=True, allow_null=True)
 
+    @classmethod
+    def get_model(cls) -> type[RecordT]:
+        model: type[RecordT] = cls.Meta.model
+        return model
+
     @property
     def household(self) -> Household:
         household: Household = self.context["household"]

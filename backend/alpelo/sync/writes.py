@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
+from contextvars import ContextVar
 from typing import TypeVar
 from uuid import UUID
 
@@ -19,6 +20,8 @@ from alpelo.sync.publishing import publish_access_change, publish_household_chan
 BULK_BATCH_SIZE = 500
 
 RecordT = TypeVar("RecordT", bound=SyncedRecord)
+
+_open_household_ids: ContextVar[frozenset[str]] = ContextVar("open_writes", default=frozenset())
 
 records_written = Signal()
 """Sent with `write` once per write that changed a row, inside its transaction and lock.
@@ -86,10 +89,9 @@ class HouseholdWrite:
 def write_household(*, household_id: UUID, user: User | None = None) -> Iterator[HouseholdWrite]:
     """Open a transaction that holds the household's lock, and notify the phones after its commit.
 
-    Versions become visible in order, because the lock is held until the commit. Do not nest two
-    writes of one household: pass the `HouseholdWrite` down instead.
+    Versions become visible in order, because the lock is held until the commit.
     """
-    with transaction.atomic():
+    with transaction.atomic(), _forbid_nesting(str(household_id)):
         try:
             household = Household.objects.select_for_update(no_key=True).get(id=household_id)
         except Household.DoesNotExist:
@@ -99,6 +101,19 @@ def write_household(*, household_id: UUID, user: User | None = None) -> Iterator
         if write.changed_records:
             records_written.send(sender=HouseholdWrite, write=write)
             _finish_write(write)
+
+
+@contextmanager
+def _forbid_nesting(household_id: str) -> Iterator[None]:
+    """Two open writes of one household would give out the same versions."""
+    open_ids = _open_household_ids.get()
+    if household_id in open_ids:
+        raise RuntimeError(f"household {household_id} has an open write: pass that one down")
+    token = _open_household_ids.set(open_ids | {household_id})
+    try:
+        yield
+    finally:
+        _open_household_ids.reset(token)
 
 
 def _finish_write(write: HouseholdWrite) -> None:
