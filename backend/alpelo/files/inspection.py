@@ -69,7 +69,7 @@ def _clean_image(content: bytes, content_type: ContentType) -> InspectedFile:
         upright_image.save(output, image_format, quality=IMAGE_QUALITY, icc_profile=color_profile)
     except Image.DecompressionBombError:
         raise _build_image_too_large_error() from None
-    except (OSError, SyntaxError, ValueError, struct.error):
+    except (IndexError, OSError, SyntaxError, ValueError, struct.error):
         raise _build_damaged_error() from None
     return InspectedFile(output.getvalue(), content_type, pages=None)
 
