@@ -3098,7 +3098,6 @@ components:
         kg:
           type: string
           format: decimal
-          pattern: ^-?\d{0,4}(?:\.\d{0,4})?$
         bcs:
           type: integer
           maximum: 9
@@ -4098,7 +4097,6 @@ components:
         kg:
           type: string
           format: decimal
-          pattern: ^-?\d{0,4}(?:\.\d{0,4})?$
         bcs:
           type: integer
           maximum: 9
@@ -4132,7 +4130,6 @@ components:
         kg:
           type: string
           format: decimal
-          pattern: ^-?\d{0,4}(?:\.\d{0,4})?$
         bcs:
           type: integer
           maximum: 9
