@@ -1,4 +1,5 @@
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web'
+import { registerRootComponent } from 'expo'
 
 import { isWideWindow, showPhoneFrame } from './phone_frame'
 
@@ -17,8 +18,8 @@ async function startPreview(): Promise<void> {
     loadModuleScript('/pdf.min.mjs'),
     loadModuleScript('/pdf.worker.min.mjs')
   ])
-  const { mountApp } = await import('./mount_app')
-  mountApp()
+  const { PreviewApp } = await import('./preview_app')
+  registerRootComponent(PreviewApp)
 }
 
 if (isWideWindow()) showPhoneFrame()

@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react'
+
+import { App } from '@/app/app'
+
+import { version as appVersion } from '../../package.json'
+import { createBrowserDevice } from '../fakes/browser/browser_device'
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? `http://${location.hostname}:8000`
+const config = { apiUrl, appVersion }
+const device = createBrowserDevice(apiUrl, window.initialDeviceScript)
+window.previewDevice = device
+
+export function PreviewApp(): ReactElement {
+  return <App device={device} config={config} />
+}
