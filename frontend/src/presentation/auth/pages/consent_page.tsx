@@ -1,5 +1,98 @@
-import type { ReactNode } from 'react'
+import { useFormik } from 'formik'
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { boolean, object } from 'yup'
 
-export function ConsentPage(): ReactNode {
-  return null
+import { i18n } from '@/i18n/i18n'
+import { useUser } from '@/sync/hooks/use_account'
+import { useRuntime } from '@/sync/hooks/use_runtime'
+
+import { Banner } from '../../components/banner'
+import { Button } from '../../components/button'
+import { Card } from '../../components/card'
+import { Checkbox } from '../../components/checkbox'
+import { Field } from '../../components/form/field'
+import { createNameRule } from '../../components/form/form_rules'
+import { TextInputField } from '../../components/form/text_input_field'
+import { Page } from '../../components/page'
+import { describeError } from '../../errors/describe_error'
+import { useAction } from '../../errors/use_action'
+import { LegalLinks } from '../components/legal_links'
+import { PageIntro } from '../components/page_intro'
+import { useIsKeyboardVisible } from '../use_is_keyboard_visible'
+
+const CONSENT_SCHEMA = object({
+  displayName: createNameRule(),
+  hasConsented: boolean().isTrue(() => i18n.t('auth:consent.required'))
+})
+
+export function ConsentPage(): ReactElement {
+  const { t } = useTranslation(['auth', 'common'])
+  const runtime = useRuntime()
+  const user = useUser()
+  const isKeyboardVisible = useIsKeyboardVisible()
+  const signOut = useAction(() => runtime.signOut())
+  const [failureMessage, setFailureMessage] = useState<string | null>(null)
+
+  const form = useFormik({
+    initialValues: { displayName: user.display_name, hasConsented: false },
+    validationSchema: CONSENT_SCHEMA,
+    async onSubmit({ displayName }) {
+      setFailureMessage(null)
+      try {
+        await runtime.catalog.refresh()
+        await runtime.updateUser({
+          display_name: displayName,
+          accepted_policy_version: runtime.catalog.state.getState().catalog?.policy_version
+        })
+      } catch (error) {
+        setFailureMessage(describeError(error))
+      }
+    }
+  })
+  const errors = form.submitCount > 0 ? form.errors : {}
+
+  return (
+    <Page
+      title={t('consent.pageTitle')}
+      onLeadingPress={signOut.run}
+      footer={
+        <>
+          {failureMessage !== null && <Banner tone="danger" message={failureMessage} />}
+          <Button
+            label={t('common:actions.continue')}
+            isLoading={form.isSubmitting}
+            onPress={() => void form.submitForm()}
+          />
+        </>
+      }
+    >
+      <PageIntro
+        illustration={isKeyboardVisible ? undefined : 'members'}
+        title={t('consent.title')}
+        message={t('consent.message', { email: user.email })}
+      />
+      <Card>
+        <TextInputField
+          label={t('consent.name')}
+          isRequired
+          hint={t('consent.nameHint')}
+          error={errors.displayName}
+          value={form.values.displayName}
+          onChangeText={(text) => void form.setFieldValue('displayName', text)}
+          autoCapitalize="words"
+          autoComplete="given-name"
+          returnKeyType="done"
+        />
+        <Field error={errors.hasConsented}>
+          <Checkbox
+            label={t('consent.checkbox')}
+            isChecked={form.values.hasConsented}
+            onChange={(isChecked) => void form.setFieldValue('hasConsented', isChecked)}
+          />
+        </Field>
+        <LegalLinks />
+      </Card>
+    </Page>
+  )
 }
