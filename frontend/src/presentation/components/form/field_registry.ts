@@ -30,12 +30,14 @@ export function registerField(registry: FieldRegistry, field: RegisteredField): 
     registry.setState(({ fields }) => ({ fields: fields.filter((other) => other !== field) }))
 }
 
+/** Returns the field after `name` if it is a text input, so that the return key skips no field. */
 export function findNextInput(
   fields: RegisteredField[],
   name: string
 ): RegisteredField | undefined {
   const index = fields.findIndex((field) => field.name === name)
-  return fields.slice(index + 1).find((field) => field.inputRef)
+  const nextField = fields[index + 1]
+  return nextField?.inputRef ? nextField : undefined
 }
 
 /** Measures the top of each field in `fields`, relative to `container`. */

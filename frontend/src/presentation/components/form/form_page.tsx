@@ -8,6 +8,7 @@ import type { AnyObjectSchema } from 'yup'
 
 import { spacing } from '@/theme/tokens'
 
+import { describeError, getFieldErrors } from '../../errors/describe_error'
 import { Banner } from '../banner'
 import { Button } from '../button'
 import { playHaptic } from '../haptics'
@@ -19,7 +20,7 @@ import { useDiscardGuard } from './use_discard_guard'
  * Resolving to false keeps the form open, as after a declined confirmation. A rejection shows the
  * error's description, and the server's field errors at the fields of those names.
  */
-type FormActionResult = Promise<void | false>
+type FormActionResult = Promise<unknown>
 
 export interface DeleteAction {
   label: string
@@ -40,8 +41,6 @@ export interface FormPageProps<Values> {
   deleteAction?: DeleteAction
   children: ReactNode | ((form: FormikProps<Values>) => ReactNode)
 }
-
-type FormError = Error & { fields?: Record<string, string> }
 
 export function FormPage<Values extends FormikValues>({
   title,
@@ -77,8 +76,9 @@ export function FormPage<Values extends FormikValues>({
     scrollViewRef.current?.scrollTo({ y: Math.min(...offsets) })
   }
 
-  function showFailure({ message, fields = {} }: FormError): void {
-    setFailureMessage(message || t('states.unexpectedError'))
+  function showFailure(error: unknown): void {
+    const fields = getFieldErrors(error)
+    setFailureMessage(describeError(error))
     Object.entries(fields).forEach(([name, fieldMessage]) => form.setFieldError(name, fieldMessage))
     void scrollToFirstError(fields)
   }
@@ -96,7 +96,7 @@ export function FormPage<Values extends FormikValues>({
       isFinishedRef.current = true
       leaveForm()
     } catch (error) {
-      showFailure(error as FormError)
+      showFailure(error)
     } finally {
       isRunningRef.current = false
     }
