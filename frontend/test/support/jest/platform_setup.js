@@ -29,3 +29,6 @@ jest.mock('expo-crypto', () => {
 })
 
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 15_000 })
+
+// The test renderer has no native views, and the sheet warns when its scroll view has no handle.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }))
