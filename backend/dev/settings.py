@@ -2,7 +2,7 @@
 
 import dev.environment  # noqa: F401  # isort: skip
 from config.settings import *
-from config.settings import INSTALLED_APPS, MIDDLEWARE, PUBLIC_URL, RATE_LIMITS
+from config.settings import EMAIL_BACKEND, INSTALLED_APPS, MIDDLEWARE, PUBLIC_URL, RATE_LIMITS
 from dev.private_keys import generate_es256_private_key
 
 ALLOWED_HOSTS = ["*"]
@@ -20,6 +20,9 @@ CORS_ALLOW_HEADERS = [
     "x-app-version",
 ]
 CORS_EXPOSE_HEADERS = ["content-disposition", "etag", "retry-after"]
+
+if EMAIL_BACKEND == "django.core.mail.backends.console.EmailBackend":
+    EMAIL_BACKEND = "dev.terminal_email.TerminalEmailBackend"
 
 # Every development sign-in comes from one address.
 RATE_LIMITS = {scope: (10_000, window) for scope, (_, window) in RATE_LIMITS.items()}

@@ -1,0 +1,8 @@
+import type { Route } from './route'
+import { accountRoutes } from './routes/account_routes'
+import { doseRoutes } from './routes/dose_routes'
+import { fileRoutes } from './routes/file_routes'
+import { recordRoutes } from './routes/record_routes'
+
+/** The first route that matches a request answers it. */
+export const API_ROUTES: Route[] = [...accountRoutes, ...doseRoutes, ...fileRoutes, ...recordRoutes]

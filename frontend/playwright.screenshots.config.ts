@@ -1,0 +1,16 @@
+import { defineConfig } from '@playwright/test'
+
+import type { TestOptions } from './test/e2e/support/fixtures'
+import { sharedConfig } from './test/e2e/support/shared_config'
+
+export default defineConfig<TestOptions>(sharedConfig, {
+  testDir: 'test/screenshots',
+  testMatch: '*.screenshots.ts',
+  timeout: 300_000,
+  use: { deviceScaleFactor: 2 },
+  projects: [
+    { name: 'es-390', use: { language: 'es' } },
+    { name: 'es-320', use: { language: 'es', viewport: { width: 320, height: 568 } } },
+    { name: 'en-390', use: { language: 'en' } }
+  ]
+})
