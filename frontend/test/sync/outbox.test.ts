@@ -54,7 +54,7 @@ test('a patch carries only the changed fields', async () => {
   expect(server.listRequestBodies('patch', '/vaccines/{id}')).toEqual([{ batch: 'A1' }])
 })
 
-test("a queued allergy is shown beside one that another member added", async () => {
+test('a queued allergy is shown beside one that another member added', async () => {
   const { server, engine, pet } = await setUpEngine()
   await engine.writer.updateRecord('pets', pet, { allergies: ['pollo', 'ivermectina'] })
 

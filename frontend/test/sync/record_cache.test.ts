@@ -32,7 +32,7 @@ test('a record is hidden until its pet arrives', async () => {
   expect(await engine.replica.reader.readRecords('vaccines')).toEqual([])
 })
 
-test("deleting a pet hides its records", async () => {
+test('deleting a pet hides its records', async () => {
   const { engine, pet } = await setUpEngine({ vaccines: [buildVaccine()] })
 
   await engine.writer.deleteRecord('pets', pet)

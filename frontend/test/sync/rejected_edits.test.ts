@@ -26,7 +26,9 @@ test('editing a refused record sends it again with the correction', async () => 
   await engine.writer.updateRecord('vaccines', vaccine, { given_on: '2025-01-05' })
   await engine.sender.sendAll()
 
-  expect(server.records.listRows('vaccines')).toMatchObject([{ batch: 'A1', given_on: '2025-01-05' }])
+  expect(server.records.listRows('vaccines')).toMatchObject([
+    { batch: 'A1', given_on: '2025-01-05' }
+  ])
 })
 
 test('deleting a refused record sends nothing', async () => {

@@ -21,6 +21,7 @@ import { RejectedEditBanner } from '../../sync/components/rejected_edit_banner'
 import { SyncBadge } from '../../sync/components/sync_badge'
 import { RECORD_KINDS, type LoggedType } from '../record_kinds'
 import { useDeleteRecord } from '../use_delete_record'
+import { useEditRecord } from '../use_edit_record'
 import { useMemberName } from '../use_member_name'
 import { DetailLine, type DetailLineProps } from './detail_line'
 
@@ -57,17 +58,12 @@ export function RecordDetail({
     await deleteRecord(recordType, record)
     navigation.goBack()
   })
-  const editAction = {
-    icon: Pencil,
-    label: t('common:actions.edit'),
-    onPress: () =>
-      navigation.navigate('RecordForm', { recordType, petId: pet.id, recordId: record.id })
-  }
+  const openForm = useEditRecord(recordType, pet, record)
 
   return (
     <Page
       title={t(`types.${recordType}.name`)}
-      actions={canRecord ? [editAction] : []}
+      actions={openForm && [{ icon: Pencil, label: t('common:actions.edit'), onPress: openForm }]}
       footer={footer}
     >
       <RejectedEditBanner recordId={record.id} />

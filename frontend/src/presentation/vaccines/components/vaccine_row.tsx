@@ -8,8 +8,10 @@ import { useFormatters } from '@/i18n/use_formatters'
 import { useCatalog } from '@/sync/hooks/use_account'
 
 import { Badge } from '../../components/badge'
+import { Button } from '../../components/button'
 import { DueRecordRow } from '../../records/components/due_record_row'
 import { PetRecordRow } from '../../records/components/pet_record_row'
+import { useEditRecord } from '../../records/use_edit_record'
 
 interface VaccineRowProps {
   pet: Pet
@@ -21,6 +23,7 @@ interface VaccineRowProps {
 export function VaccineRow({ pet, vaccine, isCurrent }: VaccineRowProps): ReactNode {
   const { t } = useTranslation(['vaccines', 'records'])
   const { formatDate } = useFormatters()
+  const openForm = useEditRecord('vaccines', pet, vaccine)
   const title = getVaccineName(useCatalog(), vaccine)
   const lines = [t('givenOn', { date: formatDate(vaccine.given_on) })]
   const dueOn = getVaccineDueDate(vaccine)
@@ -32,8 +35,19 @@ export function VaccineRow({ pet, vaccine, isCurrent }: VaccineRowProps): ReactN
       <PetRecordRow {...rowProps} status={{ text: t('records:due.dismissed'), tone: 'neutral' }} />
     )
   }
-  if (!dueOn)
-    return <PetRecordRow {...rowProps} status={{ text: t('noDate.row'), tone: 'warning' }} />
+  if (!dueOn) {
+    return (
+      <PetRecordRow
+        {...rowProps}
+        status={{ text: t('noDate.row'), tone: 'warning' }}
+        trailing={
+          openForm && (
+            <Button size="small" variant="outline" label={t('noDate.action')} onPress={openForm} />
+          )
+        }
+      />
+    )
+  }
   return (
     <DueRecordRow
       pet={pet}

@@ -9,11 +9,11 @@ import { useCanRecord } from '@/sync/hooks/use_household'
 
 import { Banner } from '../../components/banner'
 import { Note } from '../../components/note'
-import { useAppNavigation } from '../../navigation/use_app_navigation'
 import { DueSection } from '../../records/components/due_section'
 import { RecordDetail } from '../../records/components/record_detail'
 import { RenewButton } from '../../records/components/renew_button'
 import type { RecordDetailProps } from '../../records/record_views'
+import { useEditRecord } from '../../records/use_edit_record'
 
 export function VaccineDetailPage({
   pet,
@@ -22,21 +22,12 @@ export function VaccineDetailPage({
 }: RecordDetailProps<'vaccines'>): ReactNode {
   const { t } = useTranslation('vaccines')
   const { formatDate } = useFormatters()
-  const navigation = useAppNavigation()
+  const openForm = useEditRecord('vaccines', pet, record)
   const catalog = useCatalog()
   const canRecord = useCanRecord(pet)
   const isCurrent = listCurrentVaccines(catalog, records).includes(record)
   const dueOn = getVaccineDueDate(record)
   const item: DueItem | null = isCurrent && dueOn ? { recordType: 'vaccines', record, dueOn } : null
-  const addDateAction = {
-    label: t('noDate.action'),
-    onPress: () =>
-      navigation.navigate('RecordForm', {
-        recordType: 'vaccines',
-        petId: pet.id,
-        recordId: record.id
-      })
-  }
 
   return (
     <RecordDetail
@@ -63,7 +54,7 @@ export function VaccineDetailPage({
           tone="warning"
           title={t('noDate.title')}
           message={t('noDate.message')}
-          action={canRecord ? addDateAction : undefined}
+          action={openForm && { label: t('noDate.action'), onPress: openForm }}
         />
       )}
       {!isCurrent && <Note text={t('superseded')} />}
