@@ -1,7 +1,7 @@
-import { getRandomValues } from 'expo-crypto'
+import { getRandomBytes } from 'expo-crypto'
 import { v4 } from 'uuid'
 
 /** Hermes has no global `crypto`, so uuid is given its random bytes. */
 export function createId(): string {
-  return v4({ random: getRandomValues(new Uint8Array(16)) })
+  return v4({ random: getRandomBytes(16) })
 }
