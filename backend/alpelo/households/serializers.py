@@ -1,10 +1,12 @@
 from datetime import datetime
+from typing import cast
 
 from django.utils import timezone
 from django.utils.translation import gettext_lazy as _
 from rest_framework import serializers
 
 from alpelo.households.models import Household, Membership
+from alpelo.stamps.appearance import validate_appearance
 from alpelo.sync.fields import validate_time_zone_name
 from alpelo.sync.serializers import RECORD_FIELDS, RecordSerializer
 
@@ -19,8 +21,20 @@ class HouseholdSerializer(RecordSerializer[Household]):
 
     class Meta:
         model = Household
-        read_only_fields = ("plan", "plan_expires_at", "needs_pet_selection", "theme", "decoration")
-        fields = (*RECORD_FIELDS, "name", "country", "time_zone", "owner_id", *read_only_fields)
+        read_only_fields = ("plan", "plan_expires_at", "needs_pet_selection")
+        fields = (
+            *RECORD_FIELDS,
+            "name",
+            "country",
+            "time_zone",
+            "owner_id",
+            "theme",
+            "decoration",
+            *read_only_fields,
+        )
+
+    def validate_record(self, record: Household) -> None:
+        validate_appearance(saved=cast(Household, self.instance), requested=record)
 
 
 class MembershipSerializer(RecordSerializer[Membership]):

@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from alpelo.stamps.views import StampViewSet
+from alpelo.sync.viewsets import create_router
 
-urlpatterns: list[URLPattern] = []
+router = create_router()
+router.register("stamps", StampViewSet)
+
+urlpatterns = router.urls
