@@ -1378,6 +1378,81 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /stamps:
+    post:
+      operationId: stamps_create
+      description: Claims a milestone or corrects its date. A stamp is never withdrawn.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A request with a key that was already applied only returns the
+          current row.
+      tags:
+      - stamps
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StampRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Stamp'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /stamps/{id}:
+    patch:
+      operationId: stamps_partial_update
+      description: Claims a milestone or corrects its date. A stamp is never withdrawn.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A request with a key that was already applied only returns the
+          current row.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - stamps
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedStampRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Stamp'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /sync:
     get:
       operationId: sync_retrieve
@@ -1904,15 +1979,40 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/PlanDefinition'
+        stamps:
+          type: array
+          items:
+            $ref: '#/components/schemas/StampDefinition'
+        stamp_rules:
+          type: array
+          items:
+            $ref: '#/components/schemas/StampRule'
+        stamp_slots:
+          type: array
+          items:
+            $ref: '#/components/schemas/StampSlots'
+        themes:
+          type: array
+          items:
+            $ref: '#/components/schemas/Theme'
+        decorations:
+          type: array
+          items:
+            $ref: '#/components/schemas/Decoration'
         launch_gift_ends_at:
           type: string
           format: date-time
         policy_version:
           type: string
       required:
+      - decorations
       - launch_gift_ends_at
       - plans
       - policy_version
+      - stamp_rules
+      - stamp_slots
+      - stamps
+      - themes
       - vaccine_groups
       - vaccine_schedule
     Clinic:
@@ -2003,6 +2103,25 @@ components:
       required:
       - code
       - email
+    Decoration:
+      type: object
+      properties:
+        code:
+          enum:
+          - bandana
+          - bow_tie
+          - butterflies
+          - crown
+          - flower_crown
+          - party_hat
+          - vueltiao_hat
+          type: string
+          x-spec-enum-id: 8f7d2300bd9984d5
+        name:
+          $ref: '#/components/schemas/LocalizedText'
+      required:
+      - code
+      - name
     Deworming:
       type: object
       description: Validates a request against `instance`, which for a POST is a new,
@@ -2565,6 +2684,12 @@ components:
           type: string
           format: uuid
           readOnly: true
+        theme:
+          type: string
+          maxLength: 32
+        decoration:
+          type: string
+          maxLength: 32
         plan:
           enum:
           - free
@@ -2580,12 +2705,6 @@ components:
           nullable: true
         needs_pet_selection:
           type: boolean
-          readOnly: true
-        theme:
-          type: string
-          readOnly: true
-        decoration:
-          type: string
           readOnly: true
       required:
       - country
@@ -2622,6 +2741,13 @@ components:
         time_zone:
           type: string
           minLength: 1
+        theme:
+          type: string
+          minLength: 1
+          maxLength: 32
+        decoration:
+          type: string
+          maxLength: 32
       required:
       - id
       - name
@@ -2865,6 +2991,13 @@ components:
         time_zone:
           type: string
           minLength: 1
+        theme:
+          type: string
+          minLength: 1
+          maxLength: 32
+        decoration:
+          type: string
+          maxLength: 32
     PatchedMembershipRequest:
       type: object
       description: Validates a request against `instance`, which for a POST is a new,
@@ -3009,6 +3142,24 @@ components:
           minLength: 1
         is_weekly_summary_enabled:
           type: boolean
+    PatchedStampRequest:
+      type: object
+      description: Validates a request against `instance`, which for a POST is a new,
+        unsaved record.
+      properties:
+        id:
+          type: string
+          format: uuid
+        pet_id:
+          type: string
+          format: uuid
+        code:
+          type: string
+          minLength: 1
+          maxLength: 64
+        awarded_at:
+          type: string
+          format: date-time
     PatchedVaccineRequest:
       type: object
       description: Validates a request against `instance`, which for a POST is a new,
@@ -3522,6 +3673,170 @@ components:
       - pet_id
       - source
       - version
+    StampDefinition:
+      type: object
+      properties:
+        code:
+          type: string
+        rule:
+          type: string
+          nullable: true
+          description: Null for a milestone to be claimed.
+        title:
+          $ref: '#/components/schemas/LocalizedText'
+        frame:
+          enum:
+          - arch
+          - flower
+          - hexagon
+          - house
+          - postage
+          - rosette
+          - seal
+          - shield
+          - tag
+          - ticket
+          type: string
+          x-spec-enum-id: 7d9ae1a812b3f697
+        palette:
+          enum:
+          - berry
+          - caribbean
+          - coffee
+          - corn
+          - emerald
+          - guava
+          - indigo
+          - lime
+          - mango
+          - night
+          - orchid
+          - sky
+          type: string
+          x-spec-enum-id: 62008a7fb08ff324
+        pattern:
+          enum:
+          - dots
+          - rays
+          - rings
+          - sparkles
+          - stripes
+          - waves
+          type: string
+          x-spec-enum-id: 1677e6780d037a20
+        motif:
+          type: string
+          description: A glyph name of Material Community Icons.
+      required:
+      - code
+      - frame
+      - motif
+      - palette
+      - pattern
+      - rule
+      - title
+    StampRequest:
+      type: object
+      description: Validates a request against `instance`, which for a POST is a new,
+        unsaved record.
+      properties:
+        id:
+          type: string
+          format: uuid
+        pet_id:
+          type: string
+          format: uuid
+        code:
+          type: string
+          minLength: 1
+          maxLength: 64
+        awarded_at:
+          type: string
+          format: date-time
+      required:
+      - code
+      - id
+      - pet_id
+    StampRule:
+      type: object
+      properties:
+        code:
+          type: string
+        type:
+          enum:
+          - records
+          - profile
+          - age
+          - collection
+          - early_user
+          type: string
+          x-spec-enum-id: 66d50a503c593a9b
+        record_type:
+          enum:
+          - dewormings
+          - documents
+          - feeding_slots
+          - vaccines
+          - visits
+          - weights
+          - null
+          type: string
+          x-spec-enum-id: 2cd8cd7a8dbc2e58
+          nullable: true
+        field:
+          type: string
+        values:
+          type: array
+          items:
+            type: string
+        unit:
+          enum:
+          - day
+          - month
+          - record
+          - year
+          type: string
+          x-spec-enum-id: c2930ab95f30bf92
+        threshold:
+          type: integer
+        hint:
+          $ref: '#/components/schemas/LocalizedText'
+      required:
+      - code
+      - field
+      - hint
+      - record_type
+      - threshold
+      - type
+      - unit
+      - values
+    StampSlots:
+      type: object
+      properties:
+        species:
+          enum:
+          - dog
+          - cat
+          - rabbit
+          - guinea_pig
+          - hamster
+          - bird
+          - turtle
+          - fish
+          - horse
+          - ferret
+          - squirrel
+          - reptile
+          - other
+          type: string
+          x-spec-enum-id: ac985c5b1645684a
+        codes:
+          type: array
+          items:
+            type: string
+      required:
+      - codes
+      - species
     StoredFile:
       type: object
       properties:
@@ -3632,6 +3947,28 @@ components:
       - cursor
       - has_more
       - reset_reason
+    Theme:
+      type: object
+      properties:
+        code:
+          enum:
+          - candles
+          - caribbean
+          - carnival
+          - classic
+          - coffee
+          - jungle
+          - macondo
+          - notebook
+          - orchid
+          - picnic
+          type: string
+          x-spec-enum-id: 40928ad393cd9a4d
+        name:
+          $ref: '#/components/schemas/LocalizedText'
+      required:
+      - code
+      - name
     TokenPair:
       type: object
       properties:
