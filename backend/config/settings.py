@@ -77,13 +77,20 @@ TIME_ZONE = "UTC"
 LOGGING = {
     "version": 1,
     "disable_existing_loggers": False,
-    "formatters": {"plain": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
+    "formatters": {
+        "plain": {
+            "class": "alpelo.core.link_tokens.LinkTokenRedactingFormatter",
+            "format": "%(asctime)s %(levelname)s %(name)s %(message)s",
+        }
+    },
     "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "plain"}},
     "root": {"handlers": ["console"], "level": env.str("LOG_LEVEL", default="WARNING")},
     "loggers": {
         "django": {"handlers": []},
-        # Warnings of this logger contain request paths, and some paths contain link tokens.
         "django.request": {"level": "ERROR"},
+        # Access logs contain link tokens, so they also go through the console's formatter.
+        "uvicorn.access": {"handlers": [], "level": "NOTSET", "propagate": True},
+        "gunicorn.access": {"handlers": [], "propagate": True},
     },
 }
 

@@ -19,6 +19,7 @@ ERROR_DETAILS_SCHEMA = {
         "store_url_android": {"type": "string"},
         "retry_after_seconds": {"type": "integer"},
         "email": {"type": "string"},
+        "household_id": {"type": "string", "format": "uuid"},
     },
 }
 
