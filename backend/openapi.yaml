@@ -1097,6 +1097,170 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /invites:
+    get:
+      operationId: invites_list
+      description: Lists a household's pending invites, newest first.
+      parameters:
+      - in: query
+        name: household_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invites
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Invite'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    post:
+      operationId: invites_create
+      tags:
+      - invites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InviteRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CreatedInvite'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /invites/{id}:
+    get:
+      operationId: invites_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invites
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invite'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: invites_destroy
+      description: Cancels the invite. 409 `invite_used` if someone has accepted it.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invites
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /invites/accept:
+    post:
+      operationId: invites_accept_create
+      description: |-
+        Joins the invite's household.
+
+        Refusals: 403 `plan_limit_reached`, 404 `invite_not_found`, 409 `already_member`, and 410
+        `invite_expired`, `invite_used` or `invite_cancelled`.
+      tags:
+      - invites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InviteTokenRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Membership'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /invites/preview:
+    post:
+      operationId: invites_preview_create
+      description: Describes an invite without consuming it, or answers as `/invites/accept`
+        would.
+      tags:
+      - invites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InviteTokenRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvitePreview'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /me:
     get:
       operationId: me_retrieve
@@ -2103,6 +2267,18 @@ components:
       required:
       - code
       - email
+    CreatedInvite:
+      type: object
+      properties:
+        invite:
+          $ref: '#/components/schemas/Invite'
+        url:
+          type: string
+          readOnly: true
+          description: No later response repeats it.
+      required:
+      - invite
+      - url
     Decoration:
       type: object
       properties:
@@ -2751,6 +2927,117 @@ components:
       required:
       - id
       - name
+    Invite:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        household_id:
+          type: string
+          format: uuid
+        role:
+          enum:
+          - owner
+          - recorder
+          - viewer
+          type: string
+          x-spec-enum-id: 2c8be7eb6b305433
+        invitee_name:
+          type: string
+          maxLength: 120
+        membership_ends_at:
+          type: string
+          format: date-time
+          nullable: true
+        status:
+          enum:
+          - pending
+          - used
+          - cancelled
+          - expired
+          type: string
+          x-spec-enum-id: 01057cc59f315c67
+          readOnly: true
+        expires_at:
+          type: string
+          format: date-time
+          readOnly: true
+        created_by:
+          type: string
+          format: uuid
+          readOnly: true
+        used_by:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+      required:
+      - created_by
+      - expires_at
+      - household_id
+      - id
+      - invitee_name
+      - membership_ends_at
+      - role
+      - status
+      - used_by
+    InvitePreview:
+      type: object
+      properties:
+        household_name:
+          type: string
+        inviter_name:
+          type: string
+        role:
+          enum:
+          - owner
+          - recorder
+          - viewer
+          type: string
+          x-spec-enum-id: 2c8be7eb6b305433
+        membership_ends_at:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - household_name
+      - inviter_name
+      - membership_ends_at
+      - role
+    InviteRequest:
+      type: object
+      properties:
+        household_id:
+          type: string
+          format: uuid
+        role:
+          enum:
+          - owner
+          - recorder
+          - viewer
+          type: string
+          x-spec-enum-id: 2c8be7eb6b305433
+        invitee_name:
+          type: string
+          maxLength: 120
+        membership_ends_at:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - household_id
+      - role
+    InviteTokenRequest:
+      type: object
+      properties:
+        token:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - token
     LocalizedText:
       type: object
       properties:
@@ -4524,6 +4811,9 @@ components:
           type: integer
         email:
           type: string
+        household_id:
+          type: string
+          format: uuid
   securitySchemes:
     bearerAuth:
       type: http
