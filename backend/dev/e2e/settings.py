@@ -2,9 +2,10 @@
 
 import dev.environment  # noqa: F401  # isort: skip
 import os
+from datetime import timedelta
 
 from dev.settings import *
-from dev.settings import CHANNEL_LAYERS, DATABASES
+from dev.settings import CHANNEL_LAYERS, DATABASES, SIMPLE_JWT
 
 ROOT_URLCONF = "dev.e2e.urls"
 EMAIL_BACKEND = "dev.e2e.mailbox.MailboxBackend"
@@ -17,5 +18,7 @@ CHANNEL_LAYERS["default"]["CONFIG"]["prefix"] = DATABASES["default"]["NAME"]
 CELERY_BROKER_TRANSPORT_OPTIONS = {"global_keyprefix": DATABASES["default"]["NAME"]}
 CELERY_IMPORTS = ["dev.e2e.tasks"]
 
-# A socket must stay in its groups when a test moves the clock by years.
-CHANNEL_LAYERS["default"]["CONFIG"]["group_expiry"] = 50 * 365 * 24 * 60 * 60
+# Sessions and socket groups must last when a test moves the clock by years.
+LONGEST_CLOCK_JUMP = timedelta(days=50 * 365)
+SIMPLE_JWT["REFRESH_TOKEN_LIFETIME"] = LONGEST_CLOCK_JUMP
+CHANNEL_LAYERS["default"]["CONFIG"]["group_expiry"] = int(LONGEST_CLOCK_JUMP.total_seconds())

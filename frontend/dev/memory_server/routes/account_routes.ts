@@ -46,5 +46,11 @@ export const accountRoutes: Route[] = [
     if (acceptedPolicyVersion) user.has_consented = true
     accounts.users.set(user.id, user)
     return user
-  })
+  }),
+
+  defineRoute('delete', '/me', ({ getUser }, { accounts }) => {
+    accounts.users.delete(getUser().id)
+  }),
+
+  defineRoute('post', '/feedback', () => undefined)
 ]

@@ -15,6 +15,8 @@ import type { TestUser } from './test_user'
 
 export { expect }
 
+const STACK_TRACE_PATTERN = /^\w*Error\b.*\n +at /
+
 /** Set these with `test.use`. */
 export interface TestOptions {
   language: Language
@@ -51,6 +53,12 @@ function collectViolations(context: BrowserContext, violations: string[]): void 
     if (isExternalUrl(url)) violations.push(`Request to another host: ${url}`)
   }
   context.on('weberror', (event) => violations.push(`Uncaught error: ${event.error().stack}`))
+  // Playwright's clock logs what a timer throws, and React logs what an error boundary catches.
+  context.on('console', (message) => {
+    if (message.type() === 'error' && STACK_TRACE_PATTERN.test(message.text())) {
+      violations.push(`Logged error: ${message.text()}`)
+    }
+  })
   context.on('request', (request) => checkUrl(request.url()))
   context.on('page', (page) => page.on('websocket', (socket) => checkUrl(socket.url())))
 }
