@@ -3,6 +3,7 @@ from typing import Any
 from unittest.mock import ANY
 
 import pytest
+from django.core.management import call_command
 from pytest_django import DjangoCaptureOnCommitCallbacks
 from rest_framework.test import APIClient
 
@@ -137,4 +138,10 @@ def test_the_deletion_stands_when_apple_fails(
 
     assert "/revoke" in provider_server.form_by_path
     assert response.status_code == 204
+    assert User.objects.get().deleted_at is not None
+
+
+def test_support_can_delete_an_account_by_its_email(user: User) -> None:
+    call_command("delete_account", user.email.upper())
+
     assert User.objects.get().deleted_at is not None
