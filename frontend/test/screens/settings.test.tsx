@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native'
 import { strFromU8, strToU8, unzipSync } from 'fflate'
 
+import { acquireRuntime, releaseRuntime } from '@/app/shared_runtime'
 import { getAccountDirectory } from '@/sync/cache/file_cache'
 
 import { renderApp } from '../support/render_app'
@@ -197,9 +198,11 @@ describe('leaving', () => {
 
   test('signing out warns about an edit that is pending sync', async () => {
     const pet = buildPet()
-    const { press, t, device, goOffline } = await openSettings({ rows: { pets: [pet] } })
+    const { press, t, device, server, goOffline } = await openSettings({ rows: { pets: [pet] } })
     goOffline()
-    await queueEdit(device, pet)
+    const { account } = acquireRuntime(device, { apiUrl: server.url, appVersion: '' }).state.getState()
+    await account?.engine.writer.updateRecord('pets', pet, { name: 'Tobías' })
+    await releaseRuntime(device)
 
     await press(t('settings:signOut.title'))
 
