@@ -3,6 +3,13 @@ import { accountRoutes } from './routes/account_routes'
 import { doseRoutes } from './routes/dose_routes'
 import { fileRoutes } from './routes/file_routes'
 import { recordRoutes } from './routes/record_routes'
+import { settingsRoutes } from './routes/settings_routes'
 
 /** The first route that matches a request answers it. */
-export const API_ROUTES: Route[] = [...accountRoutes, ...doseRoutes, ...fileRoutes, ...recordRoutes]
+export const API_ROUTES: Route[] = [
+  ...accountRoutes,
+  ...settingsRoutes,
+  ...doseRoutes,
+  ...fileRoutes,
+  ...recordRoutes
+]

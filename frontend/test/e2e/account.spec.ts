@@ -29,14 +29,26 @@ async function seedRecords(household: TestHousehold): Promise<string[]> {
   await household.createRecord('clinics')
   await household.createRecord('documents', { pet_id: pet.id, file_key: fileKey })
   await household.createRecord('vaccines', { pet_id: pet.id, sticker_key: stickerKey })
-  const otherTypes = ['dewormings', 'treatments', 'weights', 'visits', 'feeding_slots', 'expenses'] as const
+  const otherTypes = [
+    'dewormings',
+    'treatments',
+    'weights',
+    'visits',
+    'feeding_slots',
+    'expenses'
+  ] as const
   for (const recordType of otherTypes) await household.createRecord(recordType, { pet_id: pet.id })
   const deletedWeight = await household.createRecord('weights', { pet_id: pet.id })
   await household.owner.send('delete', `/weights/${deletedWeight.id}`)
   return [`${fileKey}.pdf`, `${photoKey}.jpg`, `${stickerKey}.jpg`]
 }
 
-test("the exported ZIP's records and files equal the server's", async ({ server, openPhone, request, t }) => {
+test("the exported ZIP's records and files equal the server's", async ({
+  server,
+  openPhone,
+  request,
+  t
+}) => {
   const household = await server.createHousehold()
   const fileNames = await seedRecords(household)
   const viewer = await household.addMember('viewer')
@@ -68,11 +80,19 @@ test("the exported ZIP's records and files equal the server's", async ({ server,
   }
 })
 
-test("deleting a member's account erases it from the phone and keeps the household's records", async ({ server, openPhone, t }) => {
+test("deleting a member's account erases it from the phone and keeps the household's records", async ({
+  server,
+  openPhone,
+  t
+}) => {
   const household = await server.createHousehold()
   const pet = await household.createRecord('pets')
   const recorder = await household.addMember('recorder')
-  const weight = await recorder.send<Row>('post', '/weights', { ...RECORD_DEFAULTS.weights, id: randomUUID(), pet_id: pet.id })
+  const weight = await recorder.send<Row>('post', '/weights', {
+    ...RECORD_DEFAULTS.weights,
+    id: randomUUID(),
+    pet_id: pet.id
+  })
   const { page } = await openPhone(recorder)
   await page.getByRole('tab', { name: t('common:tabs.settings') }).click()
   await page.getByRole('button', { name: t('settings:deletion.title') }).click()
@@ -83,6 +103,8 @@ test("deleting a member's account erases it from the phone and keeps the househo
   await expect(page.getByRole('button', { name: t('auth:onboarding.skip') })).toBeVisible()
   const storedKeys = await page.evaluate(() => window.previewDevice.storage.getAllKeys())
   expect(storedKeys.filter((key) => key.includes(recorder.id))).toEqual([])
-  expect(await household.listRecords('memberships')).toMatchObject([{ user_id: household.owner.id }])
+  expect(await household.listRecords('memberships')).toMatchObject([
+    { user_id: household.owner.id }
+  ])
   expect(await household.listRecords('weights')).toEqual([weight])
 })

@@ -78,7 +78,9 @@ describe('notifications', () => {
   })
 
   test('a denied permission leads to the system settings', async () => {
-    const { press, t, device } = await openSettings({ script: { notificationPermission: 'denied' } })
+    const { press, t, device } = await openSettings({
+      script: { notificationPermission: 'denied' }
+    })
     await press(t('settings:notifications.status.denied'))
 
     await press(t('common:actions.openSettings'))
@@ -200,7 +202,10 @@ describe('leaving', () => {
     const pet = buildPet()
     const { press, t, device, server, goOffline } = await openSettings({ rows: { pets: [pet] } })
     goOffline()
-    const { account } = acquireRuntime(device, { apiUrl: server.url, appVersion: '' }).state.getState()
+    const { account } = acquireRuntime(device, {
+      apiUrl: server.url,
+      appVersion: ''
+    }).state.getState()
     await account?.engine.writer.updateRecord('pets', pet, { name: 'Tobías' })
     await releaseRuntime(device)
 

@@ -2,12 +2,13 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { getStringAsync } from 'expo-clipboard'
 
 import { renderApp } from '../support/render_app'
+import { buildUser } from '../support/row_builders'
 
 jest.mock('expo-clipboard')
 
 type RenderedApp = Awaited<ReturnType<typeof renderApp>>
 
-const EMAIL = 'valentina@example.com'
+const EMAIL = buildUser().email
 
 function pressButton(app: RenderedApp, name: string): Promise<void> {
   return app.user.press(screen.getByRole('button', { name }))
@@ -89,7 +90,7 @@ describe('the code screen', () => {
 
     await pressButton(app, app.t('auth:code.paste'))
 
-    expect(await screen.findByText(app.t('auth:consent.title'))).toBeOnTheScreen()
+    expect(await screen.findByText(app.t('common:tabs.settings'))).toBeOnTheScreen()
   })
 
   test('a wrong code is cleared and explained', async () => {

@@ -9,7 +9,9 @@ test('onboarding, sign-in and consent', async ({ server, openPhone, capture, t }
   const pressButton = (name: string) => page.getByRole('button', { name, exact: true }).click()
 
   for (const slide of ['record', 'reminders', 'family'] as const) {
-    await expect(page.getByRole('heading', { name: t(`auth:onboarding.${slide}.title`) })).toBeVisible()
+    await expect(
+      page.getByRole('heading', { name: t(`auth:onboarding.${slide}.title`) })
+    ).toBeVisible()
     await capture(page, `onboarding_${slide}`)
     await pressButton(t(slide === 'family' ? 'auth:onboarding.start' : 'auth:onboarding.next'))
   }

@@ -9,16 +9,15 @@ export const auth = defineTranslations({
       skip: 'Ya tengo cuenta',
       position: 'Paso {{position}} de {{total}}',
       record: {
-        title: 'Toda su salud, en un solo lugar',
-        message:
-          'Vacunas, purgas, peso y consultas de cada mascota, a la mano aunque no haya señal.',
+        title: 'Toda su salud, a la mano',
+        message: 'Vacunas, purgas, peso y consultas de cada mascota, contigo aunque no haya señal.',
         exampleTitle: 'Peso · Toby',
         exampleStatus: '12,4 kg, igual que el mes pasado'
       },
       reminders: {
-        title: 'Que no se te pase ni una vacuna',
+        title: 'Sus vacunas, al día',
         message: 'Te sugerimos la próxima fecha con el esquema de Colombia y te avisamos ese día.',
-        exampleTitle: 'Rabia · Luna',
+        exampleTitle: 'Rabia · Toby',
         exampleStatus: 'Te avisamos mañana a las 9:00 a. m.'
       },
       family: {
@@ -55,9 +54,9 @@ export const auth = defineTranslations({
       nothingToPaste: 'No hay ningún código copiado. Cópialo del correo o escríbelo.',
       incomplete: 'Escribe los seis dígitos.',
       submit: 'Entrar',
-      help: 'Vence en 10 minutos. ¿No llega? Busca en correo no deseado.',
+      help: 'Vence en 10 minutos. Si no llega, mira en spam.',
       resend: 'Enviar otro código',
-      resendIn: 'Enviar otro código en {{seconds}} s',
+      resendIn: 'Podrás pedir otro en {{seconds}} s',
       resent: 'Te enviamos un código nuevo.'
     },
     consent: {
@@ -80,19 +79,19 @@ export const auth = defineTranslations({
       skip: 'I already have an account',
       position: 'Step {{position}} of {{total}}',
       record: {
-        title: 'Their whole health, in one place',
-        message: 'Each pet’s vaccines, deworming, weight and visits, at hand even with no signal.',
+        title: 'Their health, at hand',
+        message: 'Each pet’s vaccines, deworming, weight and visits, with you even with no signal.',
         exampleTitle: 'Weight · Toby',
         exampleStatus: '12.4 kg, the same as last month'
       },
       reminders: {
         title: 'Never miss a vaccine',
         message: 'We suggest the next date from Colombia’s schedule and remind you on the day.',
-        exampleTitle: 'Rabies · Luna',
+        exampleTitle: 'Rabies · Toby',
         exampleStatus: 'Reminder tomorrow at 9:00 AM'
       },
       family: {
-        title: 'The whole household in the know',
+        title: 'Everyone in the know',
         message: 'When someone gives a dose, everyone else sees it, so nobody gives it twice.',
         exampleTitle: 'Amoxicillin · Toby',
         exampleStatus: 'Given by Andrés at 8:04 AM'
@@ -127,7 +126,7 @@ export const auth = defineTranslations({
       submit: 'Sign in',
       help: 'It expires in 10 minutes. Not there? Look in your spam folder.',
       resend: 'Send another code',
-      resendIn: 'Send another code in {{seconds}} s',
+      resendIn: 'You can ask for another in {{seconds}} s',
       resent: 'We sent you a new code.'
     },
     consent: {

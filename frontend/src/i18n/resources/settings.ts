@@ -42,12 +42,12 @@ export const settings = defineTranslations({
       title: 'Cerrar sesión',
       confirmTitle: '¿Cerrar sesión?',
       confirmMessage:
-        'Este teléfono dejará de darte recordatorios. Tus registros siguen guardados en tu cuenta.',
+        'Este celular dejará de darte recordatorios. Tus registros siguen guardados en tu cuenta.',
       confirm: 'Sí, cerrar sesión',
       pendingTitle_one: 'Tienes {{count}} cambio sin sincronizar',
       pendingTitle_other: 'Tienes {{count}} cambios sin sincronizar',
       pendingMessage:
-        'Lo que no se ha sincronizado solo está en este teléfono y se perderá si cierras sesión.',
+        'Lo que no se ha sincronizado solo está en este celular y se perderá si cierras sesión.',
       discardAndSignOut: 'Descartar y salir'
     },
     notifications: {
@@ -58,13 +58,13 @@ export const settings = defineTranslations({
         undetermined: 'Sin activar'
       },
       enabled: 'Tus recordatorios están activos',
-      disabled: 'Tus recordatorios están apagados',
+      disabled: 'Cuándo te avisamos',
       schedule:
         'Vacunas, desparasitación y controles, a las 9:00 a. m. del día que tocan. Las dosis, a su hora.',
       enable: 'Activar notificaciones',
       test: {
         send: 'Enviar una de prueba',
-        scheduled: 'Llegará en {{seconds}} segundos. Puedes bloquear el teléfono.',
+        scheduled: 'Llegará en {{seconds}} segundos. Puedes bloquear el celular.',
         title: '¡Al pelo!',
         body: 'Así te llegarán los recordatorios de tus mascotas.'
       },
@@ -78,18 +78,18 @@ export const settings = defineTranslations({
         subtitle: 'Hasta que lo registres'
       },
       remindsAfterUngivenDose: {
-        title: '30 minutos después de una dosis',
-        subtitle: 'Si nadie la ha marcado'
+        title: '30 minutos después',
+        subtitle: 'Si nadie ha marcado la dosis'
       },
-      note: 'Estos avisos son solo para este teléfono. Cada miembro del hogar elige los suyos.'
+      note: 'Estos avisos son solo para este celular. Cada miembro del hogar elige los suyos.'
     },
     feedback: {
       title: 'Enviar comentarios',
       topic: '¿Qué nos quieres contar?',
       topics: {
-        idea: 'Una idea',
-        problem: 'Un problema',
-        other: 'Otra cosa'
+        idea: 'Idea',
+        problem: 'Problema',
+        other: 'Otro'
       },
       message: 'Mensaje',
       placeholders: {
@@ -143,7 +143,7 @@ export const settings = defineTranslations({
     deletion: {
       title: 'Eliminar cuenta',
       heading: 'Antes de irte',
-      message: 'Eliminar tu cuenta es definitivo. Esto es lo que pasará.',
+      message: 'Eliminar tu cuenta es definitivo.',
       blockedTitle_one: 'Primero, tu hogar',
       blockedTitle_other: 'Primero, tus hogares',
       blockedMessage:
@@ -231,7 +231,7 @@ export const settings = defineTranslations({
         undetermined: 'Not set up'
       },
       enabled: 'Your reminders are on',
-      disabled: 'Your reminders are off',
+      disabled: 'When we remind you',
       schedule:
         'Vaccines, deworming and check-ups at 9:00 AM on the due day. Doses at their own time.',
       enable: 'Turn on notifications',
@@ -251,8 +251,8 @@ export const settings = defineTranslations({
         subtitle: 'Until you log it'
       },
       remindsAfterUngivenDose: {
-        title: '30 minutes after a dose',
-        subtitle: 'If nobody has marked it'
+        title: '30 minutes later',
+        subtitle: 'If nobody has marked the dose'
       },
       note: 'These reminders are for this phone only. Each member of the household chooses their own.'
     },
@@ -260,9 +260,9 @@ export const settings = defineTranslations({
       title: 'Send feedback',
       topic: 'What is it about?',
       topics: {
-        idea: 'An idea',
-        problem: 'A problem',
-        other: 'Something else'
+        idea: 'Idea',
+        problem: 'Problem',
+        other: 'Other'
       },
       message: 'Message',
       placeholders: {
@@ -315,7 +315,7 @@ export const settings = defineTranslations({
     deletion: {
       title: 'Delete account',
       heading: 'Before you go',
-      message: 'Deleting your account is permanent. This is what will happen.',
+      message: 'Deleting your account is permanent.',
       blockedTitle_one: 'First, your household',
       blockedTitle_other: 'First, your households',
       blockedMessage:

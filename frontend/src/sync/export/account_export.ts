@@ -85,7 +85,8 @@ export class AccountExport {
   private async writeArchive(): Promise<ExportResult | null> {
     const { engine, zipArchiver, user, appVersion, onProgress } = this.options
     onProgress({ step: 'records' })
-    await engine.sender.sendReadyEdits()
+    // An edit that cannot be sent is exported as it is on the phone, and listed in the manifest.
+    await engine.sender.sendReadyEdits().catch(() => undefined)
     await engine.pullAll()
     const householdIds = engine.replica.cursors.listHouseholdIds()
     const rows = await this.writeRecords(householdIds)

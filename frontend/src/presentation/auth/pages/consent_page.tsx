@@ -18,7 +18,7 @@ import { Page } from '../../components/page'
 import { describeError } from '../../errors/describe_error'
 import { useAction } from '../../errors/use_action'
 import { LegalLinks } from '../components/legal_links'
-import { PageIntro } from '../components/page_intro'
+import { PageIntro } from '../../components/page_intro'
 import { useIsKeyboardVisible } from '../use_is_keyboard_visible'
 
 const CONSENT_SCHEMA = object({

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next'
 import { getErrorCode } from '@/api/api_error'
 import { CODE_LENGTH, findCode } from '@/domain/sign_in_input'
 import { useRuntime } from '@/sync/hooks/use_runtime'
+import { colors } from '@/theme/tokens'
 
 import { AppText } from '../../components/app_text'
 import { Button } from '../../components/button'
@@ -18,7 +19,7 @@ import { describeError } from '../../errors/describe_error'
 import { useAction } from '../../errors/use_action'
 import type { PageProps } from '../../navigation/screen_definition'
 import { CodeInput } from '../components/code_input'
-import { PageIntro } from '../components/page_intro'
+import { PageIntro } from '../../components/page_intro'
 import {
   exchangeProviderCredential,
   exchangeSignInCode,
@@ -109,18 +110,19 @@ export function SignInCodePage({ route }: PageProps<'SignInCode'>): ReactElement
       <AppText variant="caption" align="center">
         {t('code.help')}
       </AppText>
-      <Button
-        label={
-          resendDelay.remainingSeconds > 0
-            ? t('code.resendIn', { seconds: resendDelay.remainingSeconds })
-            : t('code.resend')
-        }
-        variant="text"
-        size="small"
-        isDisabled={resendDelay.remainingSeconds > 0}
-        isLoading={resend.isRunning}
-        onPress={resend.run}
-      />
+      {resendDelay.remainingSeconds > 0 ? (
+        <AppText variant="captionMedium" color={colors.textSecondary} align="center">
+          {t('code.resendIn', { seconds: resendDelay.remainingSeconds })}
+        </AppText>
+      ) : (
+        <Button
+          label={t('code.resend')}
+          variant="text"
+          size="small"
+          isLoading={resend.isRunning}
+          onPress={resend.run}
+        />
+      )}
     </Page>
   )
 }

@@ -25,7 +25,9 @@ export function ProfileCard(): ReactElement {
       <MemberAvatar name={name} size={56} />
       <View style={styles.texts}>
         <AppText variant="section">{name}</AppText>
-        <AppText variant="caption">{email}</AppText>
+        <AppText variant="caption" numberOfLines={1} ellipsizeMode="middle">
+          {email}
+        </AppText>
       </View>
       <Pencil color={colors.primary} size={20} />
     </Card>

@@ -11,7 +11,7 @@ import { useOutboxEdits } from '@/sync/hooks/use_outbox'
 import { useRuntime } from '@/sync/hooks/use_runtime'
 import { deleteAccount } from '@/sync/session/delete_account'
 
-import { PageIntro } from '../../auth/components/page_intro'
+import { PageIntro } from '../../components/page_intro'
 import { Banner } from '../../components/banner'
 import { Button } from '../../components/button'
 import { MenuGroup } from '../../components/menu_group'

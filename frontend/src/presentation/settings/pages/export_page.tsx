@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next'
 import { useDevice } from '@/platform/device_context'
 import type { ExportResult } from '@/sync/export/account_export'
 
-import { PageIntro } from '../../auth/components/page_intro'
+import { PageIntro } from '../../components/page_intro'
 import { Banner } from '../../components/banner'
 import { Button } from '../../components/button'
 import { MenuGroup } from '../../components/menu_group'

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native'
 
 import { colors, spacing } from '@/theme/tokens'
 
-import { AppText } from '../../components/app_text'
-import { Illustration, type IllustrationName } from '../../components/illustrations/illustration'
+import { AppText } from './app_text'
+import { Illustration, type IllustrationName } from './illustrations/illustration'
 
 interface PageIntroProps {
   illustration?: IllustrationName
