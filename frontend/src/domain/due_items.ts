@@ -32,6 +32,16 @@ export function listCurrentVaccines(catalog: VaccineCatalog, vaccines: Vaccine[]
   ])
 }
 
+/** Returns a current vaccine that cannot have a reminder until the vet's date is entered. */
+export function findUndatedVaccine(
+  catalog: VaccineCatalog,
+  vaccines: Vaccine[]
+): Vaccine | undefined {
+  return listCurrentVaccines(catalog, vaccines).find(
+    (vaccine) => !vaccine.is_dismissed && !getVaccineDueDate(vaccine)
+  )
+}
+
 /** Returns each pet's latest internal and latest external deworming. */
 export function listCurrentDewormings(dewormings: Deworming[]): Deworming[] {
   return listLatestPerGroup(dewormings, ({ deworming_type }) =>

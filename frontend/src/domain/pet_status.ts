@@ -1,5 +1,5 @@
 import { countDaysBetween, type CalendarDate } from './calendar_date'
-import { getVaccineDueDate, listCurrentVaccines, type DueItem } from './due_items'
+import { findUndatedVaccine, type DueItem } from './due_items'
 import type { Pet, Vaccine } from './records'
 import { findGroupToAskAbout, type VaccineCatalog, type VaccineGroup } from './vaccine_schedule'
 
@@ -26,9 +26,7 @@ export function getPetStatus(
   const group = findGroupToAskAbout(catalog, pet, vaccines, today)
   if (group) return { kind: 'ask_vet', group }
 
-  const vaccine = listCurrentVaccines(catalog, vaccines).find(
-    (current) => !current.is_dismissed && !getVaccineDueDate(current)
-  )
+  const vaccine = findUndatedVaccine(catalog, vaccines)
   if (vaccine) return { kind: 'needs_date', vaccine }
 
   if (item) return { kind: 'due', item }

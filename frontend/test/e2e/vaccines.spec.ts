@@ -79,7 +79,7 @@ test("acceptance 4: a rabbit's vaccine without a vet date has no reminder and as
   await page.getByLabel('Vaccine name').fill('Myxomatosis')
   await clickButton(page, 'Save vaccine')
 
-  await expect(page.getByText('ask the vet for the next date')).toBeVisible()
+  await expect(page.getByText('When is the next dose of Myxomatosis?')).toBeVisible()
   await expect(page.getByRole('button', { name: 'Add date' })).toBeVisible()
   await expect.poll(() => household.listRecords('vaccines')).toHaveLength(1)
   expect(await phone.listPendingNotifications()).toEqual([])

@@ -12,7 +12,7 @@ export const home = defineTranslations({
     status: {
       vaccines: 'Vacunas',
       ask_vet: 'Pregunta a tu vet',
-      needs_date: 'Falta la próxima fecha',
+      needs_date: 'Falta la fecha',
       no_vaccines: 'Ninguna registrada',
       nothing_due: 'Sin fechas pendientes'
     },
@@ -37,7 +37,7 @@ export const home = defineTranslations({
     status: {
       vaccines: 'Vaccines',
       ask_vet: 'Ask your vet',
-      needs_date: 'Needs its next date',
+      needs_date: 'Needs a date',
       no_vaccines: 'None recorded',
       nothing_due: 'No dates pending'
     },

@@ -9,7 +9,7 @@ export const vaccines = defineTranslations({
     disclaimer: 'Las fechas sugeridas son un punto de partida. Confírmalas con tu veterinario.',
     superseded: 'Hay una dosis más reciente de esta vacuna, y esa fija la próxima fecha.',
     source: {
-      vet: 'Fecha del veterinario',
+      vet: 'Del veterinario',
       suggested: 'Sugerida'
     },
     empty: {
@@ -17,8 +17,8 @@ export const vaccines = defineTranslations({
       message: 'Registra las de {{name}} con la fecha que indique el veterinario y te avisamos.'
     },
     noDate: {
-      row: 'Sin recordatorio: pide la próxima fecha al veterinario',
-      title: '¿Cuándo es la próxima dosis?',
+      row: 'Sin recordatorio: falta la fecha',
+      title: '¿Cuándo es la próxima dosis de {{name}}?',
       message:
         'Para esta vacuna no sugerimos fecha. Anota la que indique el veterinario y te avisamos.',
       action: 'Agregar fecha'
@@ -27,9 +27,8 @@ export const vaccines = defineTranslations({
       suggested: 'Próxima dosis sugerida',
       suggestedFor: 'Próxima dosis sugerida de {{names}}',
       vet: 'Próxima dosis',
-      suggestedMessage:
-        'Es un punto de partida: confírmala con tu veterinario. Te avisamos ese día a las 9:00 a. m.',
-      vetMessage: 'Es la fecha del veterinario. Te avisamos ese día a las 9:00 a. m.'
+      suggestedMessage: 'Es un punto de partida: confírmala con tu veterinario.',
+      vetMessage: 'Es la fecha del veterinario.'
     },
     fields: {
       vaccine: 'Vacuna',
@@ -70,8 +69,8 @@ export const vaccines = defineTranslations({
       message: 'Log {{name}}’s with the date from the vet and we will remind you.'
     },
     noDate: {
-      row: 'No reminder: ask the vet for the next date',
-      title: 'When is the next dose?',
+      row: 'No reminder: it needs a date',
+      title: 'When is the next dose of {{name}}?',
       message: 'We suggest no date for this vaccine. Enter the vet’s date and we will remind you.',
       action: 'Add date'
     },
@@ -79,9 +78,8 @@ export const vaccines = defineTranslations({
       suggested: 'Suggested next dose',
       suggestedFor: 'Suggested next dose of {{names}}',
       vet: 'Next dose',
-      suggestedMessage:
-        'It is only a starting point: confirm it with your vet. We remind you that day at 9:00 AM.',
-      vetMessage: 'This is the vet’s date. We remind you that day at 9:00 AM.'
+      suggestedMessage: 'It is only a starting point: confirm it with your vet.',
+      vetMessage: 'This is the vet’s date.'
     },
     fields: {
       vaccine: 'Vaccine',

@@ -8,10 +8,8 @@ import { useFormatters } from '@/i18n/use_formatters'
 import { useCatalog } from '@/sync/hooks/use_account'
 
 import { Badge } from '../../components/badge'
-import { Button } from '../../components/button'
 import { DueRecordRow } from '../../records/components/due_record_row'
 import { PetRecordRow } from '../../records/components/pet_record_row'
-import { useEditRecord } from '../../records/use_edit_record'
 
 interface VaccineRowProps {
   pet: Pet
@@ -23,7 +21,6 @@ interface VaccineRowProps {
 export function VaccineRow({ pet, vaccine, isCurrent }: VaccineRowProps): ReactNode {
   const { t } = useTranslation(['vaccines', 'records'])
   const { formatDate } = useFormatters()
-  const openForm = useEditRecord('vaccines', pet, vaccine)
   const title = getVaccineName(useCatalog(), vaccine)
   const lines = [t('givenOn', { date: formatDate(vaccine.given_on) })]
   const dueOn = getVaccineDueDate(vaccine)
@@ -36,17 +33,7 @@ export function VaccineRow({ pet, vaccine, isCurrent }: VaccineRowProps): ReactN
     )
   }
   if (!dueOn) {
-    return (
-      <PetRecordRow
-        {...rowProps}
-        status={{ text: t('noDate.row'), tone: 'warning' }}
-        trailing={
-          openForm && (
-            <Button size="small" variant="outline" label={t('noDate.action')} onPress={openForm} />
-          )
-        }
-      />
-    )
+    return <PetRecordRow {...rowProps} status={{ text: t('noDate.row'), tone: 'warning' }} />
   }
   return (
     <DueRecordRow

@@ -7,13 +7,12 @@ import { useFormatters } from '@/i18n/use_formatters'
 import { useCatalog } from '@/sync/hooks/use_account'
 import { useCanRecord } from '@/sync/hooks/use_household'
 
-import { Banner } from '../../components/banner'
 import { Note } from '../../components/note'
 import { DueSection } from '../../records/components/due_section'
 import { RecordDetail } from '../../records/components/record_detail'
 import { RenewButton } from '../../records/components/renew_button'
 import type { RecordDetailProps } from '../../records/record_views'
-import { useEditRecord } from '../../records/use_edit_record'
+import { MissingDateBanner } from '../components/missing_date_banner'
 
 export function VaccineDetailPage({
   pet,
@@ -22,7 +21,6 @@ export function VaccineDetailPage({
 }: RecordDetailProps<'vaccines'>): ReactNode {
   const { t } = useTranslation('vaccines')
   const { formatDate } = useFormatters()
-  const openForm = useEditRecord('vaccines', pet, record)
   const catalog = useCatalog()
   const canRecord = useCanRecord(pet)
   const isCurrent = listCurrentVaccines(catalog, records).includes(record)
@@ -49,14 +47,7 @@ export function VaccineDetailPage({
           message={t(record.vet_next ? 'next.vetMessage' : 'next.suggestedMessage')}
         />
       )}
-      {isCurrent && !dueOn && (
-        <Banner
-          tone="warning"
-          title={t('noDate.title')}
-          message={t('noDate.message')}
-          action={openForm && { label: t('noDate.action'), onPress: openForm }}
-        />
-      )}
+      {isCurrent && !dueOn && <MissingDateBanner pet={pet} vaccine={record} />}
       {!isCurrent && <Note text={t('superseded')} />}
     </RecordDetail>
   )
