@@ -15,6 +15,8 @@ ERROR_DETAILS_SCHEMA = {
         },
         "given_by_name": {"type": "string"},
         "given_at": {"type": "string", "format": "date-time"},
+        "skipped_by_name": {"type": "string"},
+        "skip_reason": {"type": "string"},
         "store_url_ios": {"type": "string"},
         "store_url_android": {"type": "string"},
         "retry_after_seconds": {"type": "integer"},

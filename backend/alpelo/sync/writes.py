@@ -3,11 +3,11 @@
 from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
 from contextvars import ContextVar
-from typing import TypeVar
+from typing import Any, TypeVar
 from uuid import UUID
 
 from django.db import connection, transaction
-from django.db.models import Min
+from django.db.models import Min, Q
 from django.dispatch import Signal
 from django.http import Http404
 from django.utils import timezone
@@ -58,6 +58,16 @@ class HouseholdWrite:
             type(records[0])._default_manager.bulk_update(
                 records, [*fields, "version"], batch_size=BULK_BATCH_SIZE
             )
+
+    def update_if(self, record: SyncedRecord, *, changes: dict[str, Any], condition: Q) -> bool:
+        """Apply `changes` in one UPDATE if the row meets `condition`, and tell whether it did."""
+        rows = type(record)._default_manager.filter(condition, id=record.id)
+        if not rows.update(**changes, version=self.household.sync_version + 1):
+            return False
+        self._assign_version(record)
+        for name, value in changes.items():
+            setattr(record, name, value)
+        return True
 
     def delete(self, record: SyncedRecord) -> None:
         """Turn `record` into a tombstone. Its children stay as they are."""

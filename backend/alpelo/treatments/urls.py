@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from alpelo.sync.viewsets import create_router
+from alpelo.treatments.views import DoseViewSet, TreatmentViewSet
 
-urlpatterns: list[URLPattern] = []
+router = create_router()
+router.register("treatments", TreatmentViewSet)
+router.register("doses", DoseViewSet)
+
+urlpatterns = router.urls

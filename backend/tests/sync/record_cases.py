@@ -93,6 +93,21 @@ RECORD_CASES = [
         edit={"next_on": "2025-06-01"},
         text_field="product",
     ),
+    RecordCase(
+        "treatments",
+        {
+            "medicine": "Amoxicilina",
+            "dose": "1 tableta",
+            "route": "oral",
+            "times": ["08:00", "20:00"],
+            "time_zone": "America/Bogota",
+            "start": "2025-03-01",
+            "end": "2025-03-07",
+        },
+        {"instructions": "", "interval_days": 1, "stopped_at": None},
+        edit={"dose": "2 tabletas"},
+        text_field="medicine",
+    ),
     RecordCase("weights", {"on": "2025-03-01", "kg": "0.0385"}, {"bcs": None}, edit={"bcs": 5}),
     RecordCase(
         "visits",
