@@ -627,6 +627,131 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /doses/{id}/give:
+    post:
+      operationId: doses_give_create
+      description: Record the dose as given. A 200 always means that the caller is
+        its giver.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A request with a key that was already applied only returns the
+          current row.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - doses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GiveDoseRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Dose'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /doses/{id}/skip:
+    post:
+      operationId: doses_skip_create
+      description: Finds and locks the record in the URL. It has no routes; subclasses
+        add theirs.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A request with a key that was already applied only returns the
+          current row.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - doses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SkipDoseRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Dose'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /doses/{id}/undo:
+    post:
+      operationId: doses_undo_create
+      description: Finds and locks the record in the URL. It has no routes; subclasses
+        add theirs.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A request with a key that was already applied only returns the
+          current row.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - doses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UndoDoseRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Dose'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /expenses:
     post:
       operationId: expenses_create
@@ -1642,6 +1767,154 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/SyncPage'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /treatments:
+    post:
+      operationId: treatments_create
+      description: All four routes, for a record whose POST names its pet. An inactive
+        pet is read-only.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A request with a key that was already applied only returns the
+          current row.
+      tags:
+      - treatments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TreatmentRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Treatment'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /treatments/{id}:
+    patch:
+      operationId: treatments_partial_update
+      description: All four routes, for a record whose POST names its pet. An inactive
+        pet is read-only.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A request with a key that was already applied only returns the
+          current row.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - treatments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedTreatmentRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Treatment'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: treatments_destroy
+      description: All four routes, for a record whose POST names its pet. An inactive
+        pet is read-only.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A request with a key that was already applied only returns the
+          current row.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - treatments
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Treatment'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /treatments/{id}/restore:
+    post:
+      operationId: treatments_restore_create
+      description: All four routes, for a record whose POST names its pet. An inactive
+        pet is read-only.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A request with a key that was already applied only returns the
+          current row.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - treatments
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Treatment'
           description: ''
         default:
           description: The request was refused or failed.
@@ -2809,6 +3082,21 @@ components:
       - file
       - household_id
       - key
+    GiveDoseRequest:
+      type: object
+      properties:
+        given_at:
+          type: string
+          format: date-time
+          description: 'The actual time of a dose that is entered late. Default: now.'
+        is_skip_confirmed:
+          type: boolean
+          description: The user's confirmation after `dose_skipped`.
+        confirmed_given_at:
+          type: string
+          format: date-time
+          description: 'The user''s confirmation after `dose_interval_too_short`:
+            its `given_at`.'
     Health:
       type: object
       properties:
@@ -3447,6 +3735,84 @@ components:
         awarded_at:
           type: string
           format: date-time
+    PatchedTreatmentRequest:
+      type: object
+      description: Validates a request against `instance`, which for a POST is a new,
+        unsaved record.
+      properties:
+        id:
+          type: string
+          format: uuid
+        pet_id:
+          type: string
+          format: uuid
+        medicine:
+          type: string
+          minLength: 1
+          maxLength: 120
+        dose:
+          type: string
+          minLength: 1
+          maxLength: 120
+        route:
+          enum:
+          - oral
+          - topical
+          - injection
+          - other
+          type: string
+          x-spec-enum-id: 7abd62bd1765d76b
+        instructions:
+          type: string
+          maxLength: 5000
+        times:
+          type: array
+          items:
+            type: string
+            pattern: ^([01]\d|2[0-3]):[0-5]\d$
+            example: 08:00
+          maxItems: 24
+          minItems: 1
+        time_zone:
+          type: string
+          minLength: 1
+        interval_days:
+          type: integer
+          maximum: 365
+          minimum: 1
+        start:
+          type: string
+          format: date
+        end:
+          type: string
+          format: date
+          nullable: true
+        stopped_at:
+          type: string
+          format: date-time
+          nullable: true
+        saved_at:
+          type: string
+          format: date-time
+          writeOnly: true
+          description: When the user saved this change, for an edit that waited in
+            a phone's outbox.
+        given_due_ats:
+          type: array
+          items:
+            type: string
+            format: date-time
+          writeOnly: true
+          description: 'POST only: past doses that were given.'
+          maxItems: 24
+        skipped_due_ats:
+          type: array
+          items:
+            type: string
+            format: date-time
+          writeOnly: true
+          description: 'POST only: past doses that were not needed.'
+          maxItems: 24
     PatchedVaccineRequest:
       type: object
       description: Validates a request against `instance`, which for a POST is a new,
@@ -3904,6 +4270,15 @@ components:
           maxLength: 254
       required:
       - email
+    SkipDoseRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 5000
+      required:
+      - reason
     Stamp:
       type: object
       description: Validates a request against `instance`, which for a POST is a new,
@@ -4339,7 +4714,6 @@ components:
         stopped_at:
           type: string
           format: date-time
-          readOnly: true
           nullable: true
       required:
       - created_at
@@ -4359,6 +4733,103 @@ components:
       - time_zone
       - times
       - version
+    TreatmentRequest:
+      type: object
+      description: Validates a request against `instance`, which for a POST is a new,
+        unsaved record.
+      properties:
+        id:
+          type: string
+          format: uuid
+        pet_id:
+          type: string
+          format: uuid
+        medicine:
+          type: string
+          minLength: 1
+          maxLength: 120
+        dose:
+          type: string
+          minLength: 1
+          maxLength: 120
+        route:
+          enum:
+          - oral
+          - topical
+          - injection
+          - other
+          type: string
+          x-spec-enum-id: 7abd62bd1765d76b
+        instructions:
+          type: string
+          maxLength: 5000
+        times:
+          type: array
+          items:
+            type: string
+            pattern: ^([01]\d|2[0-3]):[0-5]\d$
+            example: 08:00
+          maxItems: 24
+          minItems: 1
+        time_zone:
+          type: string
+          minLength: 1
+        interval_days:
+          type: integer
+          maximum: 365
+          minimum: 1
+        start:
+          type: string
+          format: date
+        end:
+          type: string
+          format: date
+          nullable: true
+        stopped_at:
+          type: string
+          format: date-time
+          nullable: true
+        saved_at:
+          type: string
+          format: date-time
+          writeOnly: true
+          description: When the user saved this change, for an edit that waited in
+            a phone's outbox.
+        given_due_ats:
+          type: array
+          items:
+            type: string
+            format: date-time
+          writeOnly: true
+          description: 'POST only: past doses that were given.'
+          maxItems: 24
+        skipped_due_ats:
+          type: array
+          items:
+            type: string
+            format: date-time
+          writeOnly: true
+          description: 'POST only: past doses that were not needed.'
+          maxItems: 24
+      required:
+      - dose
+      - id
+      - medicine
+      - pet_id
+      - route
+      - start
+      - time_zone
+      - times
+    UndoDoseRequest:
+      type: object
+      properties:
+        given_at:
+          type: string
+          format: date-time
+          nullable: true
+          description: The `given_at` that the user saw; null undoes a skip.
+      required:
+      - given_at
     User:
       type: object
       properties:
@@ -4803,6 +5274,10 @@ components:
         given_at:
           type: string
           format: date-time
+        skipped_by_name:
+          type: string
+        skip_reason:
+          type: string
         store_url_ios:
           type: string
         store_url_android:
