@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla'
 
 import type { ApiClient } from '@/api/api_client'
 import { ApiError } from '@/api/api_error'
-import type { User } from '@/domain/records'
+import type { RecordType, Row, User } from '@/domain/records'
 import type { FileStore } from '@/platform/file_store'
 import type { KeyValueStore } from '@/platform/key_value_store'
 
@@ -54,7 +54,7 @@ export class SyncEngine {
       api: options.api,
       outbox,
       fileCache: this.fileCache,
-      onAccepted: (recordType, row) => this.replica.storeRow(recordType, row)
+      onAccepted: (recordType, row) => this.storeAcceptedRow(recordType, row)
     })
   }
 
@@ -76,6 +76,12 @@ export class SyncEngine {
     this.isStopped = true
     this.sender.stop()
     await this.replica.close()
+  }
+
+  private async storeAcceptedRow(recordType: RecordType, row: Row): Promise<void> {
+    await this.replica.storeRow(recordType, row)
+    // The phone projects a queued treatment's doses, so the edit stays until the real ones arrive.
+    if (recordType === 'treatments') await this.pullHousehold(row.household_id)
   }
 
   private async loadAccount(): Promise<void> {

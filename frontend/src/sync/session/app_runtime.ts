@@ -75,6 +75,12 @@ export class AppRuntime {
     const { account } = this.state.getState()
     await account?.stop()
     await this.api.request('post', '/auth/sign-out').catch(() => undefined)
+    await this.eraseAccount(account)
+  }
+
+  /** Takes `account` because the server's end of the session may have cleared it from the state. */
+  async eraseAccount(account: AccountRuntime | null): Promise<void> {
+    await account?.stop()
     await account?.erase()
     await this.device.secrets.deleteSecret(SESSION_KEY)
     this.state.setState({ session: null, account: null, hasSessionExpired: false })
