@@ -54,7 +54,6 @@ async function runTogether(commands: CommandsByName): Promise<void> {
   }))
   const { result } = concurrently(definitions, {
     killOthersOn: ['failure', 'success'],
-    killTimeout: 10_000,
     prefixColors: ['auto']
   })
   await result.catch(([firstExit]: CloseEvent[]) => {
