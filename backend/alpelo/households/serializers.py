@@ -11,6 +11,11 @@ from alpelo.sync.fields import validate_time_zone_name
 from alpelo.sync.serializers import RECORD_FIELDS, RecordSerializer
 
 
+def validate_membership_end(ends_at: datetime) -> None:
+    if ends_at <= timezone.now():
+        raise serializers.ValidationError(_("The end date must be in the future."))
+
+
 class HouseholdSerializer(RecordSerializer[Household]):
     household_id = serializers.UUIDField(source="id", read_only=True)
     owner_id = serializers.UUIDField(read_only=True)
@@ -37,17 +42,19 @@ class HouseholdSerializer(RecordSerializer[Household]):
         validate_appearance(saved=cast(Household, self.instance), requested=record)
 
 
+class TransferSerializer(serializers.Serializer[None]):
+    membership_id = serializers.UUIDField()
+
+
 class MembershipSerializer(RecordSerializer[Membership]):
     id = serializers.UUIDField(read_only=True)
     household_id = serializers.UUIDField(read_only=True)
     user_id = serializers.UUIDField(read_only=True)
+    ends_at = serializers.DateTimeField(
+        required=False, allow_null=True, validators=[validate_membership_end]
+    )
 
     class Meta:
         model = Membership
         read_only_fields = ("display_name", "joined_at")
         fields = (*RECORD_FIELDS, "user_id", "role", "ends_at", *read_only_fields)
-
-    def validate_ends_at(self, ends_at: datetime | None) -> datetime | None:
-        if ends_at is not None and ends_at <= timezone.now():
-            raise serializers.ValidationError(_("The end date must be in the future."))
-        return ends_at

@@ -36,15 +36,11 @@ def create_household(*, user: User, household_id: UUID, fields: dict[str, Any]) 
         return write.household
 
 
-def enforce_owned_household_limit(*, user: User) -> None:
-    """Raise if `user` cannot own one more household. The caller holds `lock_user`."""
-    plans = list(user.owned_households.values_list("plan", flat=True))
-    best_plan = max(
-        plans,
-        key=lambda plan: get_limit(plan=plan, limit=Limit.OWNED_HOUSEHOLDS),
-        default=Plan.FREE,
-    )
-    enforce_limit(plan=best_plan, limit=Limit.OWNED_HOUSEHOLDS, requested=len(plans) + 1)
+def enforce_owned_household_limit(*, user: User, added_plan: str = Plan.FREE) -> None:
+    """Raise if `user` cannot own one more household, on `added_plan`. Hold `lock_user` first."""
+    plans = [*user.owned_households.values_list("plan", flat=True), added_plan]
+    best_plan = max(plans, key=lambda plan: get_limit(plan=plan, limit=Limit.OWNED_HOUSEHOLDS))
+    enforce_limit(plan=best_plan, limit=Limit.OWNED_HOUSEHOLDS, requested=len(plans))
 
 
 def enforce_member_limit(*, household: Household) -> None:

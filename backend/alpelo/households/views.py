@@ -3,14 +3,21 @@ from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
+from rest_framework.decorators import action
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.viewsets import GenericViewSet
 
 from alpelo.accounts.authentication import get_user
+from alpelo.core.validation import validate_body
 from alpelo.households.access import get_membership, require_role, write_as_member
 from alpelo.households.models import Household, Membership, Role
-from alpelo.households.serializers import HouseholdSerializer, MembershipSerializer
+from alpelo.households.ownership import delete_household, transfer_household
+from alpelo.households.serializers import (
+    HouseholdSerializer,
+    MembershipSerializer,
+    TransferSerializer,
+)
 from alpelo.households.services import create_household, protect_primary_owner
 from alpelo.sync.serializers import apply_changes
 from alpelo.sync.viewsets import (
@@ -49,6 +56,24 @@ class HouseholdViewSet(GenericViewSet[Household]):
                 apply_changes(record=write.household, changes=serializer.validated_data)
                 write.save(write.household)
         return Response(HouseholdSerializer(write.household).data)
+
+    def destroy(self, request: Request, pk: UUID) -> Response:
+        """Deletes the household with its rows and files, for good. Only for its `owner_id`."""
+        user = get_user(request)
+        delete_household(member=get_membership(user=user, household_id=pk), user=user)
+        return Response(status=status.HTTP_204_NO_CONTENT)
+
+    @extend_schema(request=TransferSerializer)
+    @action(detail=True, methods=["post"])
+    def transfer(self, request: Request, pk: UUID) -> Response:
+        """Makes another member the household's `owner_id`. Only for the current one."""
+        user = get_user(request)
+        household = transfer_household(
+            member=get_membership(user=user, household_id=pk),
+            user=user,
+            membership_id=validate_body(TransferSerializer, request)["membership_id"],
+        )
+        return Response(HouseholdSerializer(household).data)
 
 
 class MembershipViewSet(EditableRecordViewSet[Membership]):

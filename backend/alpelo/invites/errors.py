@@ -31,17 +31,3 @@ def build_already_member_error(*, invite: Invite) -> ApiError:
         % {"household": invite.household.name},
         details={"household_id": str(invite.household_id)},
     )
-
-
-def build_household_full_error(*, limit_error: ApiError) -> ApiError:
-    """Reword `limit_error` for the invited person, who cannot change the plan."""
-    message = gettext(
-        "This household is full. Ask the person who invited you to make room or upgrade the "
-        "plan, then open the invitation again."
-    )
-    return ApiError(
-        status=limit_error.status,
-        code=limit_error.code,
-        message=message,
-        details=limit_error.details,
-    )

@@ -1,16 +1,17 @@
-from datetime import datetime
-
 from django.conf import settings
 from django.urls import reverse
 from rest_framework import serializers
 
-from alpelo.households.serializers import MembershipSerializer
+from alpelo.households.serializers import validate_membership_end
 from alpelo.invites.models import Invite, InviteStatus
 
 
 class InviteSerializer(serializers.ModelSerializer[Invite]):
     id = serializers.UUIDField(read_only=True)
     household_id = serializers.UUIDField()
+    membership_ends_at = serializers.DateTimeField(
+        required=False, allow_null=True, validators=[validate_membership_end]
+    )
     status = serializers.ChoiceField(InviteStatus.choices, read_only=True)
     created_by = serializers.UUIDField(source="created_by_id", read_only=True)
     used_by = serializers.UUIDField(source="used_by_id", read_only=True, allow_null=True)
@@ -29,9 +30,6 @@ class InviteSerializer(serializers.ModelSerializer[Invite]):
             "created_by",
             "used_by",
         )
-
-    def validate_membership_ends_at(self, ends_at: datetime | None) -> datetime | None:
-        return MembershipSerializer().validate_ends_at(ends_at)
 
 
 class CreatedInviteSerializer(serializers.Serializer[dict[str, Invite | str]]):

@@ -31,9 +31,8 @@ def create_invite(
 ) -> tuple[Invite, str]:
     """Return the new invite and its token, which is not stored."""
     enforce_member_limit(household=write.household)
-    if Invite.objects.pending().filter(household=write.household).count() >= (
-        MAXIMUM_PENDING_INVITE_COUNT
-    ):
+    pending_count = Invite.objects.pending().filter(household=write.household).count()
+    if pending_count >= MAXIMUM_PENDING_INVITE_COUNT:
         message = _("This household has too many pending invitations. Cancel one first.")
         raise ApiError(status=409, code="too_many_invites", message=message)
     token = generate_link_token()
@@ -128,4 +127,9 @@ def _require_acceptable(invite: Invite) -> None:
     try:
         enforce_member_limit(household=invite.household)
     except ApiError as limit_error:
-        raise errors.build_household_full_error(limit_error=limit_error) from None
+        # The default message is for owners, who can change the plan.
+        limit_error.message = _(
+            "This household is full. Ask the person who invited you to make room or upgrade the "
+            "plan, then open the invitation again."
+        )
+        raise

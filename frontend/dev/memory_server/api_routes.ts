@@ -2,6 +2,7 @@ import type { Route } from './route'
 import { accountRoutes } from './routes/account_routes'
 import { doseRoutes } from './routes/dose_routes'
 import { fileRoutes } from './routes/file_routes'
+import { householdRoutes } from './routes/household_routes'
 import { recordRoutes } from './routes/record_routes'
 import { settingsRoutes } from './routes/settings_routes'
 
@@ -11,5 +12,6 @@ export const API_ROUTES: Route[] = [
   ...settingsRoutes,
   ...doseRoutes,
   ...fileRoutes,
+  ...householdRoutes,
   ...recordRoutes
 ]

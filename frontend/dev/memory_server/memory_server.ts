@@ -29,6 +29,7 @@ export class MemoryServer implements ServerState {
   readonly records = new RecordStore()
   readonly accounts = new AccountStore()
   readonly files = new Map<string, FileContent>()
+  readonly invitesByToken = new Map<string, Schemas['Invite']>()
   catalog = loadCatalog()
 
   private isReachable = true

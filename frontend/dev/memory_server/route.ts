@@ -4,7 +4,7 @@ import type {
   RequestOptions,
   ResponseBody
 } from '@/api/operation_types'
-import type { Catalog, User } from '@/domain/records'
+import type { Catalog, Schemas, User } from '@/domain/records'
 
 import type { AccountStore } from './account_store'
 import type { RecordStore } from './record_store'
@@ -18,6 +18,7 @@ export interface ServerState {
   records: RecordStore
   accounts: AccountStore
   files: Map<string, FileContent>
+  invitesByToken: Map<string, Schemas['Invite']>
   catalog: Catalog
 }
 

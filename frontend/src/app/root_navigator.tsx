@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { useState, type ReactNode } from 'react'
 
 import { InviteLinkHandler } from '@/presentation/household/components/invite_link_handler'
+import { MembershipNotices } from '@/presentation/household/components/membership_notices'
 import type { RootRoutes } from '@/presentation/navigation/root_routes'
 import type { Stage } from '@/presentation/navigation/screen_definition'
 import { UpdateRequiredPage } from '@/presentation/sync/pages/update_required_page'
@@ -43,6 +44,7 @@ export function RootNavigator({ stage }: RootNavigatorProps): ReactNode {
         )}
       </Stack.Navigator>
       {isInteractive && <InviteLinkHandler stage={stage} />}
+      {isInteractive && stage !== 'signed_out' && <MembershipNotices />}
       {isInteractive && stage === 'household' && <HouseholdEffects />}
     </NavigationContainer>
   )

@@ -22,8 +22,8 @@ import { MainTabs } from './main_tabs'
 export const SCREENS: ScreenDefinition[] = [
   defineScreen('Tabs', MainTabs),
   ...AUTH_SCREENS,
-  ...SYNC_SCREENS,
   ...HOUSEHOLD_SCREENS,
+  ...SYNC_SCREENS,
   ...PET_SCREENS,
   ...CLINIC_SCREENS,
   ...TREATMENT_SCREENS,

@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query'
 import { useMemo, type ReactNode } from 'react'
 
 import { UiProvider } from '@/presentation/components/ui_provider'
+import { useInviteLinkCapture } from '@/presentation/household/use_invite_link_capture'
 import { AccountContext } from '@/sync/hooks/use_account'
 import { useRuntimeState } from '@/sync/hooks/use_runtime'
 
@@ -9,6 +10,7 @@ import { AccountRoot } from './account_root'
 import { RootNavigator } from './root_navigator'
 
 export function SessionRoot(): ReactNode {
+  useInviteLinkCapture()
   const account = useRuntimeState((state) => state.account)
   const user = useRuntimeState((state) => state.session?.user)
   const context = useMemo(() => (account && user ? { account, user } : null), [account, user])

@@ -32,7 +32,7 @@
   <section class="card">
     <div class="inviter">
       <span class="avatar" aria-hidden="true">{{ invite.created_by.display_name|first|upper }}</span>
-      <p>{% blocktranslate with inviter=invite.created_by.display_name %}<strong>{{ inviter }}</strong> invited you to care for their pets together.{% endblocktranslate %}</p>
+      <p>{% blocktranslate with inviter=invite.created_by.display_name %}<strong>{{ inviter }}</strong> invited you to help care for their pets.{% endblocktranslate %}</p>
     </div>
     <div class="role">
       {% if invite.role == "owner" %}
