@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next'
+
+import type { Species, Weight } from '@/domain/records'
+import { useFormatters } from '@/i18n/use_formatters'
+
+import { formatWeightChange } from './weight_text'
+
+/** Returns "+0,2 kg desde el 4 dic", or null when `weight` is the first. */
+export function useChangeText(
+  species: Species,
+  weight: Weight | undefined,
+  previous: Weight | undefined
+): string | null {
+  const { t } = useTranslation('weights')
+  const formatters = useFormatters()
+  if (!weight || !previous) return null
+
+  const isSameYear = weight.on.slice(0, 4) === previous.on.slice(0, 4)
+  const date = formatters.formatDate(previous.on, isSameYear ? 'shortDayMonth' : 'short')
+  const change = formatWeightChange(formatters, species, weight, previous)
+  return change ? t('changeSince', { change, date }) : t('unchangedSince', { date })
+}
