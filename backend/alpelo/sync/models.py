@@ -37,7 +37,7 @@ class HouseholdRecord(SyncedRecord):
 
     class Meta:
         abstract = True
-        indexes: tuple[models.Index, ...] = (
+        indexes: ClassVar[tuple[models.Index, ...]] = (
             models.Index(fields=["household", "version"], name="%(class)s_sync_idx"),
             models.Index(
                 fields=["deleted_at"],

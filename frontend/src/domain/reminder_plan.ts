@@ -1,4 +1,5 @@
 import { addToDate, countDaysBetween, toCalendarDate, toLocalInstant } from './calendar_date'
+import { MISSED_AFTER_MS } from './dose_status'
 import type { DueItem } from './due_items'
 import type { Dose } from './records'
 
@@ -38,6 +39,8 @@ export interface ReminderPlanInput {
   /** When the user's membership ends, in epoch milliseconds, by household id. */
   accessEndsAt: Record<string, number>
   options: ReminderOptions
+  /** When the notifications that the system still holds were to fire, in epoch milliseconds. */
+  pendingInstants: number[]
 }
 
 /** Returns the notifications to have pending, earliest first, in the device's time zone. */
@@ -47,9 +50,15 @@ export function planReminders(input: ReminderPlanInput): ReminderSlot[] {
     ...input.openDoses.flatMap((dose) => listDoseReminders(dose, input.options))
   ].filter(
     ({ fireAt, householdId }) =>
-      fireAt > input.now.getTime() && fireAt < (input.accessEndsAt[householdId] ?? Infinity)
+      isUndelivered(fireAt, input) && fireAt < (input.accessEndsAt[householdId] ?? Infinity)
   )
   return limitSlots(groupByInstant(reminders))
+}
+
+/** Android delivers an inexact alarm late, so one that has just become due keeps its slot. */
+function isUndelivered(fireAt: number, { now, pendingInstants }: ReminderPlanInput): boolean {
+  const delayMs = now.getTime() - fireAt
+  return delayMs < 0 || (delayMs < MISSED_AFTER_MS && pendingInstants.includes(fireAt))
 }
 
 function listDueReminders(item: DueItem, { now, options }: ReminderPlanInput): Reminder[] {

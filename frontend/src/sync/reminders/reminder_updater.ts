@@ -69,23 +69,33 @@ export class ReminderUpdater {
     const { catalog } = this.options.catalog.state.getState()
     if (this.isStopped || !catalog) return
 
-    const { reader, cursors } = engine.replica
+    const { replica } = engine
     const options = preferences.getValue(REMINDER_OPTIONS)
-    const plan = await readNotifications({ reader, catalog, userId, options }, new Date())
     const permission = await notifications.getPermission()
-    const pendingIds = await notifications.listScheduledIds()
+    const pendingIds = (await notifications.listScheduledIds()).filter((id) =>
+      id.startsWith(REMINDER_ID_PREFIX)
+    )
+    const pendingInstants = pendingIds.map((id) => Number(id.slice(REMINDER_ID_PREFIX.length)))
+    const now = new Date()
+    const plan = await readNotifications(
+      { replica, catalog, userId, options, pendingInstants },
+      now
+    )
 
     // While a household is incomplete, a reminder may be absent from the plan and still be needed.
-    if (Object.values(cursors.positions.getState()).every((position) => position.isComplete)) {
+    if (
+      Object.values(replica.cursors.positions.getState()).every((position) => position.isComplete)
+    ) {
       const plannedIds = new Set(plan.map((notification) => notification.id))
-      const staleIds = pendingIds.filter(
-        (id) => id.startsWith(REMINDER_ID_PREFIX) && !plannedIds.has(id)
-      )
+      const staleIds = pendingIds.filter((id) => !plannedIds.has(id))
       if (staleIds.length > 0) await notifications.cancel(staleIds)
     }
 
+    // An alarm that is already due is left to the system: scheduling it again could show it twice.
     const results = await Promise.allSettled(
-      plan.map((notification) => this.scheduleIfChanged(notification, permission, pendingIds))
+      plan
+        .filter(({ fireAt }) => fireAt > now.getTime())
+        .map((notification) => this.scheduleIfChanged(notification, permission, pendingIds))
     )
     const hasFailed = results.some((result) => result.status === 'rejected')
     this.status.setState({ permission, plannedCount: plan.length, hasFailed })
