@@ -1,4 +1,5 @@
 import { addToDate, countMonthsBetween, type CalendarDate } from './calendar_date'
+import { sortByDate } from './record_order'
 import type { Pet, Species, Weight } from './records'
 
 export type WeightUnit = 'kg' | 'g'
@@ -98,11 +99,7 @@ export function getDisplayUnit(species: Species, kg: number): WeightUnit {
 
 /** Returns a copy of `weights`, oldest first. Ties break by creation time. */
 export function sortWeights(weights: readonly Weight[]): Weight[] {
-  return [...weights].sort(
-    (first, second) =>
-      Date.parse(first.on) - Date.parse(second.on) ||
-      Date.parse(first.created_at) - Date.parse(second.created_at)
-  )
+  return sortByDate(weights, (weight) => weight.on)
 }
 
 export function listWeightsInRange(

@@ -1,6 +1,92 @@
 import { defineTranslations } from '../define_translations'
 
 export const dewormings = defineTranslations({
-  es: {},
-  en: {}
+  es: {
+    history: 'Anteriores',
+    noDate: 'Sin próxima fecha',
+    addDate: 'Poner fecha',
+    superseded: 'Hay una desparasitación más reciente de este tipo, y esa fija la próxima fecha.',
+    empty: {
+      title: 'Aún no hay desparasitaciones',
+      message: 'Aquí van los purgantes y antipulgas de {{name}}, con aviso para el siguiente.'
+    },
+    types: {
+      internal: {
+        name: 'Interna',
+        choice: 'Interna',
+        description: 'Purgante contra lombrices y otros parásitos internos.'
+      },
+      external: {
+        name: 'Externa',
+        choice: 'Externa',
+        description: 'Contra pulgas, garrapatas y ácaros.'
+      },
+      both: {
+        name: 'Interna y externa',
+        choice: 'Ambas',
+        description: 'Un solo producto contra parásitos internos y externos.'
+      }
+    },
+    fields: {
+      type: 'Tipo',
+      product: 'Producto',
+      productPlaceholder: 'El nombre que aparece en la caja',
+      date: 'Fecha',
+      batch: 'Lote',
+      nextDate: '¿Cuándo toca la próxima?'
+    },
+    next: {
+      suggested:
+        'La fecha sugerida es un punto de partida: confírmala con tu veterinario. Te avisamos ese día a las 9:00 a. m.',
+      suggestedForAdult:
+        'La fecha sugerida es un punto de partida para un adulto; en cachorros suele ser antes. Confírmala con tu veterinario.',
+      chosen: 'Te avisamos ese día a las 9:00 a. m.',
+      missing:
+        'Depende del producto: mira la caja o pregúntale a tu veterinario. Sin fecha no hay recordatorio.'
+    }
+  },
+  en: {
+    history: 'Earlier',
+    noDate: 'No next date',
+    addDate: 'Set a date',
+    superseded: 'There is a later deworming of this type, and that one sets the next date.',
+    empty: {
+      title: 'No deworming yet',
+      message: '{{name}}’s worm and flea products go here, with a reminder for the next one.'
+    },
+    types: {
+      internal: {
+        name: 'Internal',
+        choice: 'Internal',
+        description: 'Against worms and other internal parasites.'
+      },
+      external: {
+        name: 'External',
+        choice: 'External',
+        description: 'Against fleas, ticks and mites.'
+      },
+      both: {
+        name: 'Internal and external',
+        choice: 'Both',
+        description: 'One product against internal and external parasites.'
+      }
+    },
+    fields: {
+      type: 'Type',
+      product: 'Product',
+      productPlaceholder: 'The name on the box',
+      date: 'Date',
+      batch: 'Batch',
+      nextDate: 'When is the next one due?'
+    },
+    next: {
+      suggested:
+        'The suggested date is only a starting point: confirm it with your vet. We remind you that day at 9:00 AM.',
+      suggestedForAdult:
+        'The suggested date is only a starting point for an adult; young pets are usually due sooner. Confirm it with your vet.',
+      chosen: 'We remind you that day at 9:00 AM.',
+      missing:
+        'It depends on the product: check the box or ask your vet. Without a date there is no reminder.'
+    }
+  }
 })

@@ -1,7 +1,10 @@
 import type { RecordViews } from '../records/record_views'
+import { VisitsTab } from './components/visits_tab'
+import { VisitDetailPage } from './pages/visit_detail_page'
+import { VisitFormPage } from './pages/visit_form_page'
 
 export const VISIT_VIEWS: RecordViews<'visits'> = {
-  Tab: () => null,
-  Form: () => null,
-  Detail: () => null
+  Tab: VisitsTab,
+  Form: VisitFormPage,
+  Detail: VisitDetailPage
 }
