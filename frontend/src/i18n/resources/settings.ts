@@ -97,7 +97,7 @@ export const settings = defineTranslations({
         problem: '¿Qué estabas haciendo y qué pasó?',
         other: 'Te leemos'
       },
-      note: 'Enviamos tu mensaje con la versión de la app y del sistema. Si hace falta, te respondemos a {{email}}.',
+      note: 'Enviamos tu mensaje con la versión de la app y del sistema. Si hace falta, te respondemos por correo.',
       submit: 'Enviar',
       sent: '¡Gracias! Recibimos tu mensaje.'
     },
@@ -270,7 +270,7 @@ export const settings = defineTranslations({
         problem: 'What were you doing, and what happened?',
         other: 'We are listening'
       },
-      note: 'We send your message with the app and system version. If needed, we reply to {{email}}.',
+      note: 'We send your message with the app and system version. If needed, we reply by email.',
       submit: 'Send',
       sent: 'Thank you! We got your message.'
     },

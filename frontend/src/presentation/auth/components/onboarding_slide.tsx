@@ -8,6 +8,7 @@ import { AppText } from '../../components/app_text'
 import { Illustration } from '../../components/illustrations/illustration'
 import { RECORD_ICONS } from '../../components/record_icons'
 import { RecordRow } from '../../components/record_row'
+import { useHasTallViewport } from '../use_has_tall_viewport'
 
 export const SLIDE_NAMES = ['record', 'reminders', 'family'] as const
 
@@ -16,9 +17,6 @@ const ARTWORK = {
   reminders: { illustration: 'reminders', kind: 'vaccine' },
   family: { illustration: 'members', kind: 'medicine' }
 } as const
-
-/** Below this window height the example row is left out, so that the text needs no scrolling. */
-const MINIMUM_EXAMPLE_HEIGHT = 700
 
 interface OnboardingSlideProps {
   name: (typeof SLIDE_NAMES)[number]
@@ -29,13 +27,14 @@ interface OnboardingSlideProps {
 export function OnboardingSlide({ name, width, isCurrent }: OnboardingSlideProps): ReactElement {
   const { t } = useTranslation('auth')
   const { height } = useWindowDimensions()
+  const hasTallViewport = useHasTallViewport()
   const { illustration, kind } = ARTWORK[name]
 
   return (
     <ScrollView aria-hidden={!isCurrent} style={{ width }} contentContainerStyle={styles.slide}>
       <View aria-hidden>
         <Illustration name={illustration} width={Math.min(width - spacing.xxl, height * 0.38)} />
-        {height >= MINIMUM_EXAMPLE_HEIGHT && (
+        {hasTallViewport && (
           <View style={styles.example}>
             <RecordRow
               tone={kind}

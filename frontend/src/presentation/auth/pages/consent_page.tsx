@@ -1,6 +1,7 @@
 import { useFormik } from 'formik'
-import { useState, type ReactElement } from 'react'
+import { useRef, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { Keyboard, type ScrollView } from 'react-native'
 import { boolean, object } from 'yup'
 
 import { i18n } from '@/i18n/i18n'
@@ -19,7 +20,7 @@ import { describeError } from '../../errors/describe_error'
 import { useAction } from '../../errors/use_action'
 import { LegalLinks } from '../components/legal_links'
 import { PageIntro } from '../../components/page_intro'
-import { useIsKeyboardVisible } from '../use_is_keyboard_visible'
+import { useHasTallViewport } from '../use_has_tall_viewport'
 
 const CONSENT_SCHEMA = object({
   displayName: createNameRule(),
@@ -30,9 +31,10 @@ export function ConsentPage(): ReactElement {
   const { t } = useTranslation(['auth', 'common'])
   const runtime = useRuntime()
   const user = useUser()
-  const isKeyboardVisible = useIsKeyboardVisible()
+  const hasTallViewport = useHasTallViewport()
   const signOut = useAction(() => runtime.signOut())
   const [failureMessage, setFailureMessage] = useState<string | null>(null)
+  const scrollViewRef = useRef<ScrollView>(null)
 
   const form = useFormik({
     initialValues: { displayName: user.display_name, hasConsented: false },
@@ -52,8 +54,16 @@ export function ConsentPage(): ReactElement {
   })
   const errors = form.submitCount > 0 ? form.errors : {}
 
+  async function submitConsent(): Promise<void> {
+    Keyboard.dismiss()
+    await form.submitForm()
+    // With large text the checkbox and its error are below the visible area.
+    if (form.values.displayName && !form.values.hasConsented) scrollViewRef.current?.scrollToEnd()
+  }
+
   return (
     <Page
+      scrollViewRef={scrollViewRef}
       title={t('consent.pageTitle')}
       onLeadingPress={signOut.run}
       footer={
@@ -62,13 +72,13 @@ export function ConsentPage(): ReactElement {
           <Button
             label={t('common:actions.continue')}
             isLoading={form.isSubmitting}
-            onPress={() => void form.submitForm()}
+            onPress={() => void submitConsent()}
           />
         </>
       }
     >
       <PageIntro
-        illustration={isKeyboardVisible ? undefined : 'members'}
+        illustration={hasTallViewport ? 'members' : undefined}
         title={t('consent.title')}
         message={t('consent.message', { email: user.email })}
       />

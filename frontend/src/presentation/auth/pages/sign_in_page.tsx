@@ -17,7 +17,7 @@ import { BrandHeader } from '../components/brand_header'
 import { LegalLinks } from '../components/legal_links'
 import { PageIntro } from '../../components/page_intro'
 import { ProviderButton } from '../components/provider_button'
-import { useIsKeyboardVisible } from '../use_is_keyboard_visible'
+import { useHasTallViewport } from '../use_has_tall_viewport'
 import { useSignIn } from '../use_sign_in'
 
 export function SignInPage(): ReactElement {
@@ -27,7 +27,7 @@ export function SignInPage(): ReactElement {
   const signIn = useSignIn()
   const { failure, runningMethod } = signIn
   const [emailText, setEmailText] = useState('')
-  const isKeyboardVisible = useIsKeyboardVisible()
+  const hasTallViewport = useHasTallViewport()
 
   function submitEmail(): void {
     signIn.continueWithEmail(normalizeEmail(emailText))
@@ -35,9 +35,8 @@ export function SignInPage(): ReactElement {
 
   return (
     <Page header={<BrandHeader />}>
-      {/* Without the illustration, the field and its button stay above the keyboard. */}
       <PageIntro
-        illustration={isKeyboardVisible ? undefined : 'pets'}
+        illustration={hasTallViewport ? 'pets' : undefined}
         title={t('signIn.title')}
         message={t('signIn.message')}
       />

@@ -8,7 +8,6 @@ import { object } from 'yup'
 
 import type { Schemas } from '@/domain/records'
 import { i18n } from '@/i18n/i18n'
-import { useUser } from '@/sync/hooks/use_account'
 import { useRuntime } from '@/sync/hooks/use_runtime'
 
 import { ChoiceField } from '../../components/form/choice_field'
@@ -35,7 +34,6 @@ const FEEDBACK_SCHEMA = object({
 export function FeedbackPage(): ReactElement {
   const { t } = useTranslation('settings')
   const { api, config } = useRuntime()
-  const { email } = useUser()
   const showSnackbar = useSnackbar()
 
   async function sendFeedback(values: FeedbackValues): Promise<void> {
@@ -73,7 +71,7 @@ export function FeedbackPage(): ReactElement {
               multiline
             />
           </FormCard>
-          <Note text={t('feedback.note', { email })} />
+          <Note text={t('feedback.note')} />
         </>
       )}
     </FormPage>
