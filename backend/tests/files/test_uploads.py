@@ -205,3 +205,10 @@ def test_only_members_download(household: Household) -> None:
     ]
 
     assert [client.get(path).status_code for client in clients] == [200, 404, 401]
+
+
+def test_content_lost_by_the_storage_is_not_found(household: Household) -> None:
+    stored_file = create_stored_file(household)
+    stored_file.content.storage.delete(str(stored_file.content.name))
+
+    assert create_client(household.owner).get(f"/files/{stored_file.key}").status_code == 404

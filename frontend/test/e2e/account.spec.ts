@@ -108,3 +108,26 @@ test("deleting a member's account erases it from the phone and keeps the househo
   ])
   expect(await household.listRecords('weights')).toEqual([weight])
 })
+
+test('an owner is led through deleting the household to deleting the account', async ({
+  server,
+  openPhone,
+  t
+}) => {
+  const { owner } = await server.createHousehold()
+  const { page } = await openPhone(owner)
+  const pressButton = (name: string) => page.getByRole('button', { name }).last().click()
+  await page.getByRole('tab', { name: t('common:tabs.settings') }).click()
+  await pressButton(t('settings:deletion.title'))
+
+  await pressButton(t('settings:deletion.transferOrDelete'))
+  await pressButton(t('household:deletion.title'))
+  await page.getByRole('textbox').fill(t('household:deletion.word'))
+  await pressButton(t('household:deletion.confirm'))
+  await expect(page.getByText(t('settings:deletion.heading'))).toBeVisible()
+  await pressButton(t('settings:deletion.submit'))
+  await pressButton(t('settings:deletion.confirm'))
+
+  await expect(page.getByRole('button', { name: t('auth:onboarding.skip') })).toBeVisible()
+  expect((await server.createUser({ email: owner.email })).id).not.toBe(owner.id)
+})

@@ -43,6 +43,14 @@ describe('sign-in', () => {
     expect(screen.getByText(t('auth:signIn.title'))).toBeOnTheScreen()
   })
 
+  test('a revoked session leads to sign-in with an explanation', async () => {
+    const { t } = await renderApp({
+      prepare: ({ server }) => server.accounts.userIdsByToken.clear()
+    })
+
+    expect(await screen.findByText(t('auth:signIn.sessionExpired'))).toBeOnTheScreen()
+  })
+
   test('an incomplete address is explained and not sent', async () => {
     const app = await openSignIn()
 

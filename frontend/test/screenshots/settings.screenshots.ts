@@ -77,3 +77,13 @@ test('the settings of a viewer with problems', async ({ server, openPhone, captu
   await expect(page.getByText(t('settings:export.failed'))).toBeVisible()
   await capture(page, 'export_offline')
 })
+
+test('the settings of a user without a household', async ({ server, openPhone, capture, t }) => {
+  const user = await server.createUser()
+  const { page } = await openPhone(user)
+
+  await pressButton(page, t('household:setup.account'))
+
+  await expect(page.getByText(user.email)).toBeVisible()
+  await capture(page, 'settings_without_household')
+})

@@ -11,5 +11,5 @@ export async function deleteAccount(runtime: AppRuntime, account: AccountRuntime
     account.scheduler.start()
     throw error
   }
-  await runtime.signOut()
+  await runtime.eraseAccount(account)
 }
