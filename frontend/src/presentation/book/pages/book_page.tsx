@@ -1,5 +1,48 @@
+import Palette from 'lucide-react-native/icons/palette'
 import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 
-export function BookPage(): ReactNode {
-  return null
+import { useHousehold, usePet } from '@/sync/hooks/use_household'
+import { spacing } from '@/theme/tokens'
+
+import { Page } from '../../components/page'
+import { useBottomInset } from '../../components/use_bottom_inset'
+import type { PageProps } from '../../navigation/screen_definition'
+import { MissingRecordPage } from '../../records/pages/missing_record_page'
+import { LockedBook } from '../components/locked_book'
+import { PetBook } from '../components/pet_book'
+import { useBookAccess } from '../use_book_access'
+
+export function BookPage({ route, navigation }: PageProps<'Book'>): ReactNode {
+  const { petId } = route.params
+  const { t } = useTranslation('book')
+  const pet = usePet(petId)
+  const { isOwner } = useHousehold()
+  const { canOpenBook } = useBookAccess()
+  const bottomInset = useBottomInset()
+  if (!pet) return <MissingRecordPage />
+
+  const title = t('title', { name: pet.name })
+  if (!canOpenBook) {
+    return (
+      <Page title={title}>
+        <LockedBook pet={pet} />
+      </Page>
+    )
+  }
+  const decorateAction = {
+    icon: Palette,
+    label: t('appearance.title'),
+    onPress: () => navigation.navigate('BookAppearance', { petId })
+  }
+  return (
+    <Page title={title} body="fixed" actions={isOwner ? [decorateAction] : []}>
+      <View style={[styles.body, { paddingBottom: bottomInset + spacing.sm }]}>
+        <PetBook pet={pet} />
+      </View>
+    </Page>
+  )
 }
+
+const styles = StyleSheet.create({ body: { flex: 1, padding: spacing.lg } })
