@@ -34,7 +34,8 @@ export function buildAlbum(
   stamps: Stamp[],
   input: Omit<ProgressInput, 'earnedCount'>
 ): StampAlbum {
-  const slotCodes = catalog.stamp_slots.find((row) => row.species === input.pet.species)?.codes ?? []
+  const slotCodes =
+    catalog.stamp_slots.find((row) => row.species === input.pet.species)?.codes ?? []
   // A queued claim has version 0, so another member's accepted claim of that code replaces it.
   const sortedStamps = [...stamps].sort((first, second) => first.version - second.version)
   const stampsByCode = new Map(sortedStamps.map((stamp) => [stamp.code, stamp]))

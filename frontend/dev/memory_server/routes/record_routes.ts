@@ -47,6 +47,13 @@ function buildUpdateRoute(
   }
 }
 
+const buildCreateRoute = (recordType: RecordType): Route => ({
+  method: 'post',
+  path: getCollectionPath(recordType),
+  status: 201,
+  handle: (request, state) => createRecord(recordType, request, state)
+})
+
 const buildPatchRoute = (recordType: RecordType): Route =>
   buildUpdateRoute(recordType, 'patch', '', (body) => body as Partial<Row>)
 
@@ -55,12 +62,7 @@ const buildDeleteRoute = (recordType: RecordType): Route =>
 
 function buildCollectionRoutes(recordType: RecordType): Route[] {
   return [
-    {
-      method: 'post',
-      path: getCollectionPath(recordType),
-      status: 201,
-      handle: (request, state) => createRecord(recordType, request, state)
-    },
+    buildCreateRoute(recordType),
     buildPatchRoute(recordType),
     buildDeleteRoute(recordType),
     buildUpdateRoute(recordType, 'post', '/restore', () => ({ deleted_at: null }))
@@ -95,6 +97,8 @@ export const recordRoutes: Route[] = [
 
   buildPatchRoute('households'),
   buildPatchRoute('memberships'),
+  buildCreateRoute('stamps'),
+  buildPatchRoute('stamps'),
   buildDeleteRoute('memberships'),
   ...RECORD_TYPES.filter((type) => !TYPES_WITHOUT_COLLECTION.includes(type)).flatMap(
     buildCollectionRoutes

@@ -55,7 +55,8 @@ export const book = defineTranslations({
     },
     gift: {
       title: 'Regalo de lanzamiento',
-      message: 'El libro, todos los temas y todas las decoraciones van por nuestra cuenta hasta el {{date}}.'
+      message:
+        'El libro, todos los temas y todas las decoraciones van por nuestra cuenta hasta el {{date}}.'
     },
     guide: {
       title: 'Estrena su álbum',

@@ -40,7 +40,11 @@ export function AppearanceOption(props: AppearanceOptionProps): ReactNode {
       style={[styles.option, { width }, isSelected && styles.selected]}
     >
       {children}
-      <AppText variant={isSelected ? 'captionMedium' : 'caption'} color={colors.text} align="center">
+      <AppText
+        variant={isSelected ? 'captionMedium' : 'caption'}
+        color={colors.text}
+        align="center"
+      >
         {label}
       </AppText>
       {(isLocked || isSelected) && (

@@ -53,7 +53,10 @@ export function AppearancePicker({ pet }: AppearancePickerProps): ReactNode {
       return checkLimit('themes', themes.findIndex(({ code }) => code === preview.theme) + 1)
     }
     if (isDecorationLocked(preview.decoration)) {
-      return checkLimit('decorations', decorations.findIndex(({ code }) => code === preview.decoration) + 1)
+      return checkLimit(
+        'decorations',
+        decorations.findIndex(({ code }) => code === preview.decoration) + 1
+      )
     }
     await writer.updateRecord('households', household, changes)
     if (Object.keys(changes).length > 0) completeStep('dressUp')

@@ -41,7 +41,10 @@ export function BookCover({ pet, appearance, width, isMiniature }: BookCoverProp
     >
       <DecoratedPortrait pet={pet} decoration={appearance.decoration} size={300 * unit} />
       <View
-        style={[styles.label, { width: 260 * unit, padding: 7 * unit, backgroundColor: theme.paper.color }]}
+        style={[
+          styles.label,
+          { width: 260 * unit, padding: 7 * unit, backgroundColor: theme.paper.color }
+        ]}
       >
         <View style={[styles.stitching, { padding: 12 * unit, borderColor: theme.line }]}>
           {!isMiniature && (

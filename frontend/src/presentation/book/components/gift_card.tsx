@@ -25,7 +25,10 @@ export function GiftCard(): ReactNode {
 
   const welcomeStamp = catalog.stamps.find(({ code }) => code === 'welcome')
   return (
-    <Card style={styles.card} onPress={pet && (() => navigation.navigate('Book', { petId: pet.id }))}>
+    <Card
+      style={styles.card}
+      onPress={pet && (() => navigation.navigate('Book', { petId: pet.id }))}
+    >
       {welcomeStamp && <StampArtwork definition={welcomeStamp} size={72} />}
       <View style={styles.texts}>
         <AppText variant="bodyBold" color={tones.stamp.color}>
@@ -40,6 +43,11 @@ export function GiftCard(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: spacing.md, backgroundColor: tones.stamp.tint },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.md,
+    backgroundColor: tones.stamp.tint
+  },
   texts: { flex: 1, gap: 2 }
 })

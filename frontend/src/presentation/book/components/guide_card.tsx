@@ -37,9 +37,21 @@ export function GuideCard(): ReactNode {
   const petId = pet.id
   const steps = (
     [
-      { step: 'openBook', isAllowed: canOpenBook, open: () => navigation.navigate('Book', { petId }) },
-      { step: 'dressUp', isAllowed: isOwner, open: () => navigation.navigate('BookAppearance', { petId }) },
-      { step: 'fillStamps', isAllowed: canRecord, open: () => navigation.navigate('PetRecord', { petId, tab: 'stamps' }) }
+      {
+        step: 'openBook',
+        isAllowed: canOpenBook,
+        open: () => navigation.navigate('Book', { petId })
+      },
+      {
+        step: 'dressUp',
+        isAllowed: isOwner,
+        open: () => navigation.navigate('BookAppearance', { petId })
+      },
+      {
+        step: 'fillStamps',
+        isAllowed: canRecord,
+        open: () => navigation.navigate('PetRecord', { petId, tab: 'stamps' })
+      }
     ] as const
   ).filter(({ isAllowed }) => isAllowed)
   if (steps.every(({ step }) => completedSteps.includes(step))) return null
@@ -50,10 +62,22 @@ export function GuideCard(): ReactNode {
         <AppText variant="bodyBold" role="heading" style={styles.title}>
           {t('guide.title')}
         </AppText>
-        <IconButton icon={X} size={18} label={t('guide.dismiss')} color={colors.textSecondary} onPress={dismiss.run} />
+        <IconButton
+          icon={X}
+          size={18}
+          label={t('guide.dismiss')}
+          color={colors.textSecondary}
+          onPress={dismiss.run}
+        />
       </View>
       {steps.map(({ step, open }, index) => (
-        <GuideStepRow key={step} step={step} number={index + 1} isCompleted={completedSteps.includes(step)} onPress={open} />
+        <GuideStepRow
+          key={step}
+          step={step}
+          number={index + 1}
+          isCompleted={completedSteps.includes(step)}
+          onPress={open}
+        />
       ))}
     </Card>
   )

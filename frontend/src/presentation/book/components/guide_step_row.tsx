@@ -54,6 +54,12 @@ const styles = StyleSheet.create({
     minHeight: MINIMUM_TOUCH_SIZE,
     paddingVertical: 6
   },
-  marker: { width: 32, height: 32, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+  marker: {
+    width: 32,
+    height: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill
+  },
   texts: { flex: 1 }
 })

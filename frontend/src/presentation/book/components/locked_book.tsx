@@ -36,7 +36,11 @@ export function LockedBook({ pet }: LockedBookProps): ReactNode {
         {!isOwner && ` ${t('plans:upgrade.askOwner', { name: ownerName })}`}
       </AppText>
       {isOwner && (
-        <Button icon={Sparkles} label={t('common:actions.seePlans')} onPress={() => navigation.navigate('Plan')} />
+        <Button
+          icon={Sparkles}
+          label={t('common:actions.seePlans')}
+          onPress={() => navigation.navigate('Plan')}
+        />
       )}
     </View>
   )

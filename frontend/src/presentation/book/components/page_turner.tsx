@@ -70,9 +70,16 @@ export function PageTurner({ pages, theme }: PageTurnerProps): ReactNode {
       <GestureDetector gesture={drag} touchAction="pan-y">
         <View testID="book" style={styles.book}>
           <View style={[styles.backCover, { backgroundColor: theme.spine }]} />
-          <View style={[styles.edges, { backgroundColor: theme.paper.color, borderColor: theme.line }]} />
+          <View
+            style={[styles.edges, { backgroundColor: theme.paper.color, borderColor: theme.line }]}
+          />
           {mountedIndexes.map((index) => (
-            <TurningLeaf key={index} index={index} position={position} isCurrent={index === pageIndex}>
+            <TurningLeaf
+              key={index}
+              index={index}
+              position={position}
+              isCurrent={index === pageIndex}
+            >
               {pages[index]}
             </TurningLeaf>
           ))}
@@ -107,8 +114,24 @@ export function PageTurner({ pages, theme }: PageTurnerProps): ReactNode {
 const styles = StyleSheet.create({
   turner: { flex: 1, gap: spacing.lg },
   book: { flex: 1, marginRight: 6 },
-  backCover: { position: 'absolute', top: 4, right: -8, bottom: -8, left: 0, ...bookShape, ...shadows.floating },
-  edges: { position: 'absolute', top: 2, right: -4, bottom: -4, left: 10, borderWidth: 1, ...bookShape },
+  backCover: {
+    position: 'absolute',
+    top: 4,
+    right: -8,
+    bottom: -8,
+    left: 0,
+    ...bookShape,
+    ...shadows.floating
+  },
+  edges: {
+    position: 'absolute',
+    top: 2,
+    right: -4,
+    bottom: -4,
+    left: 10,
+    borderWidth: 1,
+    ...bookShape
+  },
   controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   position: { flex: 1, gap: spacing.xs }
 })

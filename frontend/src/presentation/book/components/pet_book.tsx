@@ -50,12 +50,16 @@ export function PetBook({ pet }: PetBookProps): ReactNode {
   const { theme } = appearance
   const selectedSlot = album.slots.find(({ definition }) => definition.code === selectedCode)
   const contentHeight = height - insets.top - insets.bottom - RESERVED_HEIGHT
-  const countRows = (rowHeight: number): number => Math.max(2, Math.floor(contentHeight / rowHeight))
+  const countRows = (rowHeight: number): number =>
+    Math.max(2, Math.floor(contentHeight / rowHeight))
   const listRowCount = countRows(LIST_ROW_HEIGHT * fontScale)
   const slotsPerPage = columnCount * countRows(stampSize + STAMP_CAPTION_HEIGHT * fontScale)
-  const vaccines = [...records.vaccines].sort((first, second) => first.given_on.localeCompare(second.given_on))
+  const vaccines = [...records.vaccines].sort((first, second) =>
+    first.given_on.localeCompare(second.given_on)
+  )
   const weights = [...records.weights].sort(
-    (first, second) => first.on.localeCompare(second.on) || first.created_at.localeCompare(second.created_at)
+    (first, second) =>
+      first.on.localeCompare(second.on) || first.created_at.localeCompare(second.created_at)
   )
   const coverWidth = Math.min(width - RESERVED_WIDTH, contentHeight * 0.75)
 
@@ -76,7 +80,12 @@ export function PetBook({ pet }: PetBookProps): ReactNode {
         title={t('album.total', { earnedCount: album.earnedCount, slotCount: album.slotCount })}
         isFullWidth
       >
-        <StampGrid slots={slots} theme={bookThemes[theme]} canClaim={canClaim} onSelect={setSelectedCode} />
+        <StampGrid
+          slots={slots}
+          theme={bookThemes[theme]}
+          canClaim={canClaim}
+          onSelect={setSelectedCode}
+        />
       </BookLeaf>
     ))
   ]
@@ -84,7 +93,9 @@ export function PetBook({ pet }: PetBookProps): ReactNode {
   return (
     <LoadBoundary state={state}>
       <PageTurner pages={pages} theme={bookThemes[theme]} />
-      {selectedSlot && <StampSheet pet={pet} slot={selectedSlot} onClose={() => setSelectedCode(null)} />}
+      {selectedSlot && (
+        <StampSheet pet={pet} slot={selectedSlot} onClose={() => setSelectedCode(null)} />
+      )}
     </LoadBoundary>
   )
 }

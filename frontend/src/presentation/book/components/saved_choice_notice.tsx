@@ -18,7 +18,9 @@ export function SavedChoiceNotice(): ReactNode {
   const { appearance } = useBookAccess()
   const names = [
     ...themes.filter(({ code }) => code === household.theme && code !== appearance.theme),
-    ...decorations.filter(({ code }) => code === household.decoration && code !== appearance.decoration)
+    ...decorations.filter(
+      ({ code }) => code === household.decoration && code !== appearance.decoration
+    )
   ].map(({ name }) => name[language])
 
   if (names.length === 0) return null

@@ -22,6 +22,12 @@ export function ThemeSwatch({ theme }: ThemeSwatchProps): ReactNode {
 
 const styles = StyleSheet.create({
   swatch: { width: 72, height: 68 },
-  leaf: { position: 'absolute', width: 52, height: 68, borderTopRightRadius: 8, borderBottomRightRadius: 8 },
+  leaf: {
+    position: 'absolute',
+    width: 52,
+    height: 68,
+    borderTopRightRadius: 8,
+    borderBottomRightRadius: 8
+  },
   page: { top: 3, right: 0, height: 62, borderWidth: 1 }
 })

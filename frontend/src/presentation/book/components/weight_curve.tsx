@@ -36,7 +36,15 @@ export function WeightCurve({ weights, theme }: WeightCurveProps): ReactNode {
       <Path d={`M0 ${HEIGHT - 1}H${WIDTH}`} stroke={theme.line} strokeWidth={2} />
       <Path d={line} fill="none" stroke={theme.accent} strokeWidth={3} strokeLinejoin="round" />
       {dots.map(({ id, x, y }) => (
-        <Circle key={id} cx={x} cy={y} r={4.5} fill={theme.paper.color} stroke={theme.accent} strokeWidth={2.5} />
+        <Circle
+          key={id}
+          cx={x}
+          cy={y}
+          r={4.5}
+          fill={theme.paper.color}
+          stroke={theme.accent}
+          strokeWidth={2.5}
+        />
       ))}
     </Svg>
   )

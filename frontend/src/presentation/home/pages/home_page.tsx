@@ -8,6 +8,7 @@ import { useActivePets, useHousehold } from '@/sync/hooks/use_household'
 import { useSyncPosition } from '@/sync/hooks/use_sync_position'
 
 import { GiftCard } from '../../book/components/gift_card'
+import { GuideCard } from '../../book/components/guide_card'
 import { EmptyState } from '../../components/empty_state'
 import { Fab } from '../../components/fab'
 import { Page } from '../../components/page'
@@ -62,6 +63,7 @@ export function HomePage(): ReactNode {
           </View>
         )}
         <GiftCard />
+        <GuideCard />
       </Page>
       <AddRecordSheet isOpen={isAddSheetOpen} onClose={() => setIsAddSheetOpen(false)} />
     </>

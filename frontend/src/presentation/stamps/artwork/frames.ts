@@ -30,7 +30,8 @@ function createPolygonPath(vertexCount: number, ...radii: number[]): string {
 function createScallopPath(lobeCount: number, radius: number, lobeRadius: number): string {
   const lobes = Array.from(
     { length: lobeCount },
-    (_, index) => `A${lobeRadius} ${lobeRadius} 0 0 1 ${getPolarPoint(radius, (index + 1) / lobeCount)}`
+    (_, index) =>
+      `A${lobeRadius} ${lobeRadius} 0 0 1 ${getPolarPoint(radius, (index + 1) / lobeCount)}`
   )
   return `M${getPolarPoint(radius, 0)}${lobes.join('')}Z`
 }
@@ -58,8 +59,10 @@ export const STAMP_FRAMES: Record<StampDefinition['frame'], StampFrame> = {
     panel: 'M-31 37V-7a31 31 0 0 1 62 0V37Z'
   },
   ticket: {
-    outline: 'M-33-40H33a11 11 0 0 0 11 11V29a11 11 0 0 0-11 11H-33a11 11 0 0 0-11-11V-29a11 11 0 0 0 11-11Z',
-    panel: 'M-27-33H27a17 17 0 0 0 10 10V23a17 17 0 0 0-10 10H-27a17 17 0 0 0-10-10V-23a17 17 0 0 0 10-10Z'
+    outline:
+      'M-33-40H33a11 11 0 0 0 11 11V29a11 11 0 0 0-11 11H-33a11 11 0 0 0-11-11V-29a11 11 0 0 0 11-11Z',
+    panel:
+      'M-27-33H27a17 17 0 0 0 10 10V23a17 17 0 0 0-10 10H-27a17 17 0 0 0-10-10V-23a17 17 0 0 0 10-10Z'
   },
   rosette: {
     outline: createScallopPath(20, 37.5, 6.2),

@@ -23,7 +23,8 @@ export const STAMP_PATTERNS: Record<StampDefinition['pattern'], string> = {
   }),
   waves: repeatPath(
     7,
-    (index) => `M-42 ${index * 12 - 38}q7-6 14 0${'t14 0'.repeat(5)}v5q-7 6-14 0${'t-14 0'.repeat(5)}Z`
+    (index) =>
+      `M-42 ${index * 12 - 38}q7-6 14 0${'t14 0'.repeat(5)}v5q-7 6-14 0${'t-14 0'.repeat(5)}Z`
   ),
   rings: repeatPath(8, (index) => createCirclePath(10 + index * 5.5, 0, -3)),
   stripes: repeatPath(10, (index) => `M${index * 16 - 116} 40l80-80h8l-80 80Z`),

@@ -16,7 +16,11 @@ interface SlotArtworkProps {
 }
 
 /** The slot's stamp, or its dashed outline while it is locked. */
-export function SlotArtwork({ slot, size, theme = bookThemes.classic }: SlotArtworkProps): ReactNode {
+export function SlotArtwork({
+  slot,
+  size,
+  theme = bookThemes.classic
+}: SlotArtworkProps): ReactNode {
   const { definition, stamp } = slot
   if (stamp) return <StampArtwork definition={definition} size={size} date={getStampDate(stamp)} />
 

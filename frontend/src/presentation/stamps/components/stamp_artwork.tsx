@@ -44,7 +44,11 @@ export function StampArtwork({ definition, size, date }: StampArtworkProps): Rea
           <Path d={outline} fill={palette.frame} fillRule="evenodd" />
           <Path d={panel} fill={palette.panel} />
           <G clipPath={`url(#${clipId})`}>
-            <Path d={STAMP_PATTERNS[definition.pattern]} fill={palette.pattern} fillRule="evenodd" />
+            <Path
+              d={STAMP_PATTERNS[definition.pattern]}
+              fill={palette.pattern}
+              fillRule="evenodd"
+            />
           </G>
           <Path d={panel} fill="none" stroke={stampColors.edge} strokeWidth={1.6} />
           {!!dateText && <Rect x={-24} y={22} width={48} height={16} rx={8} fill={palette.label} />}

@@ -22,7 +22,10 @@ const CONFETTI_COUNT = 18
 const CONFETTI = Array.from({ length: CONFETTI_COUNT }, (_, index) => {
   const radius = index % 2 ? 38 : 44
   const [start, end] = [radius, radius + 3].map((to) => getPolarPoint(to, index / CONFETTI_COUNT))
-  return { path: `M${start}L${end}`, color: stampColors.confetti[index % stampColors.confetti.length] }
+  return {
+    path: `M${start}L${end}`,
+    color: stampColors.confetti[index % stampColors.confetti.length]
+  }
 })
 
 interface StampImprintProps {
@@ -48,7 +51,9 @@ export function StampImprint({ size, children }: StampImprintProps): ReactNode {
   }))
   const confettiStyle = useAnimatedStyle(() => ({
     opacity: interpolate(progress.get(), [IMPACT, 0.26, 0.7, 1], [0, 1, 1, 0], 'clamp'),
-    transform: [{ scale: interpolate(progress.get(), [IMPACT, 0.45, 1], [0.8, 1.45, 1.7], 'clamp') }]
+    transform: [
+      { scale: interpolate(progress.get(), [IMPACT, 0.45, 1], [0.8, 1.45, 1.7], 'clamp') }
+    ]
   }))
 
   return (

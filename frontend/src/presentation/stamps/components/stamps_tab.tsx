@@ -38,7 +38,10 @@ export function StampsTab({ pet }: StampsTabProps): ReactNode {
 
   const items: Item[] =
     view === 'album'
-      ? splitIntoChunks(album.slots, SLOTS_PER_SHEET).map((slots, index) => ({ key: `${index}`, slots }))
+      ? splitIntoChunks(album.slots, SLOTS_PER_SHEET).map((slots, index) => ({
+          key: `${index}`,
+          slots
+        }))
       : album.slots
           .filter(({ rule }) => !rule)
           .map((milestone) => ({ key: milestone.definition.code, milestone }))
