@@ -8,6 +8,7 @@ import { colors, spacing, type ToneName } from '@/theme/tokens'
 import { AppText } from './app_text'
 import { IconTile } from './icon_tile'
 import { Touchable } from './touchable'
+import { useHasLargeText } from './use_scaled_width'
 
 export interface MenuRowProps {
   title: string
@@ -40,10 +41,13 @@ export function MenuRow({
   role = 'button',
   isChecked
 }: MenuRowProps): ReactElement {
+  const hasLargeText = useHasLargeText()
   const content = (
     <>
       {leading ??
-        (icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} size={36} />)}
+        (icon && !hasLargeText && (
+          <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} size={36} />
+        ))}
       <View style={styles.texts}>
         <AppText variant="bodyMedium" color={isDestructive ? colors.danger : colors.text}>
           {title}

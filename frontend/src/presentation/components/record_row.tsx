@@ -12,7 +12,7 @@ import { Touchable } from './touchable'
 import { useScaledWidth } from './use_scaled_width'
 
 /** Below this scaled width, `trailing` moves under the text. */
-const MINIMUM_INLINE_WIDTH = 300
+const MINIMUM_INLINE_WIDTH = 330
 
 interface RecordRowProps {
   tone: ToneName

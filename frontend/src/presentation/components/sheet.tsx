@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet'
 import X from 'lucide-react-native/icons/x'
-import { useEffect, type ReactElement, type ReactNode } from 'react'
+import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native'
 import { Portal } from 'react-native-paper'
@@ -34,18 +34,17 @@ export function Sheet({
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
 
-  useEffect(() => {
-    if (isOpen) Keyboard.dismiss()
-  }, [isOpen])
-
+  // Subscribing once per opening keeps a dialog opened later first in the back button's order.
+  const closeSheet = useEffectEvent(onClose)
   useEffect(() => {
     if (!isOpen) return
+    Keyboard.dismiss()
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose()
+      closeSheet()
       return true
     })
     return () => subscription.remove()
-  }, [isOpen, onClose])
+  }, [isOpen])
 
   if (!isOpen) return null
 

@@ -13,6 +13,7 @@ import { AppText } from '../../components/app_text'
 import { Badge } from '../../components/badge'
 import { Card } from '../../components/card'
 import { Touchable } from '../../components/touchable'
+import { useHasLargeText } from '../../components/use_scaled_width'
 import { useAppNavigation } from '../../navigation/use_app_navigation'
 import { PetPhoto } from '../../records/components/pet_photo'
 import { usePetLabels } from '../../records/use_pet_labels'
@@ -30,6 +31,7 @@ export function PetListCard({ pet }: PetListCardProps): ReactElement {
   const navigation = useAppNavigation()
   const { isOwner } = useHousehold()
   const { species, age } = usePetLabels(pet)
+  const hasLargePhoto = !useHasLargeText() && pet.active
   const alertFields = (['allergies', 'conditions'] as const).filter(
     (field) => pet.active && pet[field].length > 0
   )
@@ -40,7 +42,7 @@ export function PetListCard({ pet }: PetListCardProps): ReactElement {
         onPress={() => navigation.navigate('PetRecord', { petId: pet.id })}
         style={styles.link}
       >
-        <PetPhoto pet={pet} size={pet.active ? 64 : 48} />
+        <PetPhoto pet={pet} size={hasLargePhoto ? 64 : 44} />
         <View style={styles.texts}>
           <AppText variant={pet.active ? 'section' : 'bodyMedium'}>{pet.name}</AppText>
           <AppText variant="caption">

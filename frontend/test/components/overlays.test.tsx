@@ -1,0 +1,49 @@
+import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native'
+import { BackHandler } from 'react-native'
+
+import { Sheet } from '@/presentation/components/sheet'
+import { UiProvider } from '@/presentation/components/ui_provider'
+import { useConfirm } from '@/presentation/components/use_confirm'
+import { useSnackbar } from '@/presentation/components/use_snackbar'
+
+const wrapper = UiProvider
+
+describe('overlays', () => {
+  afterEach(() => jest.useRealTimers())
+
+  it("closes a sheet on Android's back button without leaving the screen", () => {
+    const addEventListener = jest.spyOn(BackHandler, 'addEventListener')
+    const onClose = jest.fn()
+    render(
+      <Sheet isOpen title="Opciones" onClose={onClose}>
+        {null}
+      </Sheet>,
+      { wrapper }
+    )
+    const handleBackPress = addEventListener.mock.lastCall?.[1] as () => boolean
+
+    expect(handleBackPress()).toBe(true)
+    expect(onClose).toHaveBeenCalledTimes(1)
+  })
+
+  it('declines an open confirmation when another one is requested', async () => {
+    const { result } = renderHook(useConfirm, { wrapper })
+    const answers: Promise<boolean>[] = []
+    act(() => void answers.push(result.current({ title: 'Primera', confirmLabel: 'Sí' })))
+    act(() => void answers.push(result.current({ title: 'Segunda', confirmLabel: 'Sí' })))
+    fireEvent.press(screen.getByRole('button', { name: 'Sí' }))
+
+    expect(await Promise.all(answers)).toEqual([false, true])
+  })
+
+  it('gives a second snackbar its full duration', () => {
+    jest.useFakeTimers()
+    const { result } = renderHook(useSnackbar, { wrapper })
+    act(() => result.current({ message: 'Primero' }))
+    act(() => jest.advanceTimersByTime(3000))
+    act(() => result.current({ message: 'Segundo' }))
+    act(() => jest.advanceTimersByTime(3000))
+
+    expect(screen.getByText('Segundo')).toBeOnTheScreen()
+  })
+})
