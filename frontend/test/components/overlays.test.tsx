@@ -37,7 +37,8 @@ describe('overlays', () => {
   })
 
   it('gives a second snackbar its full duration', () => {
-    jest.useFakeTimers()
+    // The renderer's clean-up awaits these queues, and never ends when they are faked.
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] })
     const { result } = renderHook(useSnackbar, { wrapper })
     act(() => result.current({ message: 'Primero' }))
     act(() => jest.advanceTimersByTime(3000))

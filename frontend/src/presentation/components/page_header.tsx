@@ -49,7 +49,7 @@ export function PageHeader({
       <View style={[styles.header, { paddingTop: insets.top }]}>
         <View style={[styles.bar, isRoot && styles.rootBar]}>
           {!isRoot && (
-            <View style={sideStyle}>
+            <View style={[styles.leading, sideStyle]}>
               <IconButton
                 icon={leading === 'close' ? X : ChevronLeft}
                 size={26}
@@ -90,6 +90,7 @@ const styles = StyleSheet.create({
   header: { backgroundColor: colors.primary },
   bar: { flexDirection: 'row', alignItems: 'center', minHeight: 52, padding: spacing.xs },
   rootBar: { minHeight: 64, paddingLeft: spacing.lg },
+  leading: { flexShrink: 1, minWidth: MINIMUM_TOUCH_SIZE },
   title: { flex: 1 },
   actions: { flexDirection: 'row', justifyContent: 'flex-end' },
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg }
