@@ -45,7 +45,7 @@ export function listTimeTicks(
     12 * Math.ceil(monthCount / 12 / maximumCount)
   const dates = listIntegers(Math.ceil(firstMonth / monthStep), Math.floor(lastMonth / monthStep))
     .map((index) => index * monthStep)
-    .map(getMonthStart)
+    .map(toMonthStartDate)
   return { unit: monthStep < 12 ? 'month' : 'year', dates }
 }
 
@@ -69,7 +69,7 @@ function getMonthIndex(date: CalendarDate): number {
   return Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7)) - 1
 }
 
-function getMonthStart(monthIndex: number): CalendarDate {
+function toMonthStartDate(monthIndex: number): CalendarDate {
   return `${Math.floor(monthIndex / 12)}-${String((monthIndex % 12) + 1).padStart(2, '0')}-01`
 }
 

@@ -36,11 +36,10 @@ export const dewormings = defineTranslations({
       nextDate: '¿Cuándo toca la próxima?'
     },
     next: {
-      suggested:
-        'La fecha sugerida es un punto de partida: confírmala con tu veterinario. Te avisamos ese día a las 9:00 a. m.',
+      suggested: 'La fecha sugerida es un punto de partida: confírmala con tu veterinario.',
       suggestedForAdult:
         'La fecha sugerida es un punto de partida para un adulto; en cachorros suele ser antes. Confírmala con tu veterinario.',
-      chosen: 'Te avisamos ese día a las 9:00 a. m.',
+      chosen: 'Es la fecha de la próxima desparasitación.',
       missing:
         'Depende del producto: mira la caja o pregúntale a tu veterinario. Sin fecha no hay recordatorio.'
     }
@@ -80,11 +79,10 @@ export const dewormings = defineTranslations({
       nextDate: 'When is the next one due?'
     },
     next: {
-      suggested:
-        'The suggested date is only a starting point: confirm it with your vet. We remind you that day at 9:00 AM.',
+      suggested: 'The suggested date is only a starting point: confirm it with your vet.',
       suggestedForAdult:
         'The suggested date is only a starting point for an adult; young pets are usually due sooner. Confirm it with your vet.',
-      chosen: 'We remind you that day at 9:00 AM.',
+      chosen: 'This is the date of the next deworming.',
       missing:
         'It depends on the product: check the box or ask your vet. Without a date there is no reminder.'
     }

@@ -28,8 +28,7 @@ export const visits = defineTranslations({
       question: '¿Esta visita fue un control pendiente?',
       questionHint: 'Dejaremos de recordar los que marques.',
       choice: 'Control del {{date}} ({{reason}})',
-      reminder: 'Te avisamos ese día a las 9:00 a. m.',
-      detail: 'Es el próximo control. Te avisamos ese día a las 9:00 a. m.',
+      detail: 'Es la fecha del próximo control.',
       completed: 'Control realizado',
       wasDue: 'Estaba previsto para el {{date}}.',
       reopen: 'Marcar como pendiente'
@@ -62,8 +61,7 @@ export const visits = defineTranslations({
       question: 'Was this visit an open check-up?',
       questionHint: 'We stop reminding you of the ones you tick.',
       choice: 'Check-up of {{date}} ({{reason}})',
-      reminder: 'We remind you that day at 9:00 AM.',
-      detail: 'This is the next check-up. We remind you that day at 9:00 AM.',
+      detail: 'This is the date of the next check-up.',
       completed: 'Check-up done',
       wasDue: 'It was planned for {{date}}.',
       reopen: 'Mark as open'

@@ -45,9 +45,9 @@ export function DewormingFields({ pet, history }: DewormingFieldsProps): ReactNo
     void setValues(applyChanges(pet, values, changes))
   }
 
-  function getNextDateHint(): string {
+  function getNextDateHint(): string | undefined {
     if (!values.next_on) return t('next.missing')
-    if (!followsSuggestion(pet, values)) return t('next.chosen')
+    if (!followsSuggestion(pet, values)) return undefined
     return t(pet.birth_date ? 'next.suggested' : 'next.suggestedForAdult')
   }
 

@@ -78,7 +78,7 @@ export function VisitFormPage(props: RecordFormProps<'visits'>): ReactNode {
             <NextDateField
               name="next_on"
               label={t('fields.nextDate')}
-              hint={t(values.next_on ? 'checkup.reminder' : 'fields.nextDateHint')}
+              hint={values.next_on ? undefined : t('fields.nextDateHint')}
               startDate={values.on}
               intervals={CHECKUP_INTERVALS}
             />

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react'
+
+import type { Pet } from '@/domain/records'
+import type { TimelineEntry } from '@/domain/timeline'
+import { useFormatters } from '@/i18n/use_formatters'
+
+import { RECORD_ICONS } from '../../components/record_icons'
+import { RecordRow } from '../../components/record_row'
+import { useAppNavigation } from '../../navigation/use_app_navigation'
+import { PetRecordRow } from '../../records/components/pet_record_row'
+import { useEntryText } from '../use_entry_text'
+
+interface TimelineEntryRowProps {
+  pet: Pet
+  entry: TimelineEntry
+}
+
+export function TimelineEntryRow({ pet, entry }: TimelineEntryRowProps): ReactNode {
+  const { formatDate } = useFormatters()
+  const navigation = useAppNavigation()
+  const { typeName, title, details } = useEntryText()(entry, pet.species)
+  const lines = [`${typeName} · ${formatDate(entry.date)}`, details.join(' · ')]
+
+  if (entry.recordType !== 'stamps') {
+    const { recordType, record } = entry
+    return <PetRecordRow recordType={recordType} record={record} title={title} lines={lines} />
+  }
+  return (
+    <RecordRow
+      tone="stamp"
+      icon={RECORD_ICONS.stamp}
+      title={title}
+      lines={lines}
+      onPress={() => navigation.popTo('PetRecord', { petId: pet.id, tab: 'stamps' })}
+    />
+  )
+}
