@@ -91,6 +91,8 @@ LOGGING = {
         # Access logs contain link tokens, so they also go through the console's formatter.
         "uvicorn.access": {"handlers": [], "level": "NOTSET", "propagate": True},
         "gunicorn.access": {"handlers": [], "propagate": True},
+        # WeasyPrint warns about each screen-only CSS rule of the templates that it shares.
+        "weasyprint": {"level": "ERROR"},
     },
 }
 
@@ -186,6 +188,7 @@ RATE_LIMITS = {
     "sign_in_code_per_client": (30, timedelta(minutes=15)),
     "nonce_per_client": (120, timedelta(minutes=15)),
     "feedback_per_user": (10, timedelta(hours=1)),
+    "report_per_user": (60, timedelta(hours=1)),
 }
 SIMPLE_JWT = {
     "ACCESS_TOKEN_LIFETIME": timedelta(hours=1),

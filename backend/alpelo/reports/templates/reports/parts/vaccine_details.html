@@ -1,0 +1,1 @@
+{% load i18n %}{% if vaccine.product %}<span>{{ vaccine.product }}</span>{% endif %}{% if vaccine.batch %}<span>{% translate "Batch" %} {{ vaccine.batch }}</span>{% endif %}{% if vaccine.sticker_id and not is_pdf %}<span class="screen-only"><a href="{{ files_path }}{{ vaccine.sticker_id }}">{% translate "View sticker" %}</a></span>{% endif %}
