@@ -36,7 +36,8 @@ class ReportViewSet(GenericViewSet[Report]):
         fields = validate_body(ReportSerializer, request)
         pet = get_object_or_404(Pet, id=fields.pop("pet_id"), deleted_at=None)
         pet.household = get_membership(user=user, household_id=pet.household_id).household
-        report = create_report(user=user, pet=pet, language=get_language(), **fields)
+        language = get_language() or user.language
+        report = create_report(user=user, pet=pet, language=language, **fields)
         return Response(ReportSerializer(report).data, status=status.HTTP_202_ACCEPTED)
 
     def retrieve(self, request: Request, pk: UUID) -> Response:
