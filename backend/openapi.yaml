@@ -1726,6 +1726,91 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /reports:
+    post:
+      operationId: reports_create
+      description: Starts a PDF in the language of Accept-Language. Any role can,
+        if the plan has it.
+      tags:
+      - reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReportRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /reports/{id}:
+    get:
+      operationId: reports_retrieve
+      description: Poll until `status` is `ready` or `failed`. 404 after `expires_at`.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reports
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /reports/{id}/pdf:
+    get:
+      operationId: reports_pdf_retrieve
+      description: 409 `report_not_ready` unless `status` is `ready`.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reports
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /stamps:
     post:
       operationId: stamps_create
@@ -2123,6 +2208,87 @@ paths:
               schema:
                 $ref: '#/components/schemas/Vaccine'
           description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /vet-links:
+    get:
+      operationId: vet_links_list
+      description: Lists a household's unexpired, unrevoked links, newest first.
+      parameters:
+      - in: query
+        name: household_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - vet-links
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/VetLink'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    post:
+      operationId: vet_links_create
+      description: 403 `plan_limit_reached` for a scope, `days` or link count beyond
+        the plan.
+      tags:
+      - vet-links
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VetLinkRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CreatedVetLink'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /vet-links/{id}:
+    delete:
+      operationId: vet_links_destroy
+      description: Revokes the link. Repeating the request changes nothing.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - vet-links
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: The request was refused or failed.
           content:
@@ -2610,6 +2776,18 @@ components:
           description: No later response repeats it.
       required:
       - invite
+      - url
+    CreatedVetLink:
+      type: object
+      properties:
+        link:
+          $ref: '#/components/schemas/VetLink'
+        url:
+          type: string
+          readOnly: true
+          description: No later response repeats it.
+      required:
+      - link
       - url
     Decoration:
       type: object
@@ -4306,6 +4484,80 @@ components:
           minLength: 1
       required:
       - refresh_token
+    Report:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        pet_id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - record
+          - yearly
+          type: string
+          x-spec-enum-id: c4bc983ac3fcf013
+        scope:
+          enum:
+          - card
+          - summary
+          - full
+          type: string
+          x-spec-enum-id: cd7cf1b1fb566f5d
+        year:
+          type: integer
+          minimum: 1900
+          nullable: true
+        status:
+          enum:
+          - queued
+          - rendering
+          - ready
+          - failed
+          type: string
+          x-spec-enum-id: 9ca2d550141fd470
+          readOnly: true
+        expires_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - expires_at
+      - id
+      - kind
+      - pet_id
+      - scope
+      - status
+      - year
+    ReportRequest:
+      type: object
+      properties:
+        pet_id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - record
+          - yearly
+          type: string
+          x-spec-enum-id: c4bc983ac3fcf013
+        scope:
+          enum:
+          - card
+          - summary
+          - full
+          type: string
+          x-spec-enum-id: cd7cf1b1fb566f5d
+        year:
+          type: integer
+          minimum: 1900
+          nullable: true
+      required:
+      - kind
+      - pet_id
     SessionTokens:
       type: object
       properties:
@@ -5115,6 +5367,76 @@ components:
       - is_series
       - minimum_age
       - vaccine_group
+    VetLink:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        pet_id:
+          type: string
+          format: uuid
+        scope:
+          enum:
+          - card
+          - summary
+          - full
+          type: string
+          x-spec-enum-id: cd7cf1b1fb566f5d
+        recipient_name:
+          type: string
+          maxLength: 120
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        created_by:
+          type: string
+          format: uuid
+          readOnly: true
+        expires_at:
+          type: string
+          format: date-time
+          readOnly: true
+        last_opened_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - created_at
+      - created_by
+      - expires_at
+      - id
+      - last_opened_at
+      - pet_id
+      - recipient_name
+      - scope
+    VetLinkRequest:
+      type: object
+      properties:
+        pet_id:
+          type: string
+          format: uuid
+        scope:
+          enum:
+          - card
+          - summary
+          - full
+          type: string
+          x-spec-enum-id: cd7cf1b1fb566f5d
+        days:
+          type: integer
+          minimum: 1
+          writeOnly: true
+        recipient_name:
+          type: string
+          maxLength: 120
+      required:
+      - days
+      - pet_id
+      - scope
     Visit:
       type: object
       description: Validates a request against `instance`, which for a POST is a new,
