@@ -21,7 +21,7 @@ export interface BookTheme {
 
 export const bookThemes: Record<ThemeCode, BookTheme> = {
   classic: {
-    paper: { color: '#FFFDF6', patternColors: ['#F3ECDC', '#E9DFC9'] },
+    paper: { color: '#FFFDF6', patternColors: ['#F7F2E5', '#EFE7D4'] },
     cover: { color: '#2E759E', patternColors: ['#4589B0', '#FBC960'] },
     ink: '#225877',
     secondaryInk: '#5B6472',
@@ -94,7 +94,7 @@ export const bookThemes: Record<ThemeCode, BookTheme> = {
   },
   macondo: {
     paper: { color: '#FFF8D9', patternColors: ['#FBEBAE', '#EEDF9F'] },
-    cover: { color: '#2F7C74', patternColors: ['#FFD338', '#A9D6C2'] },
+    cover: { color: '#2F7C74', patternColors: ['#FFD338', '#163F3B'] },
     ink: '#4D3F0C',
     secondaryInk: '#675B2B',
     accent: '#20685F',
@@ -102,7 +102,7 @@ export const bookThemes: Record<ThemeCode, BookTheme> = {
     spine: '#E5B21F'
   },
   candles: {
-    paper: { color: '#1D2A4D', patternColors: ['#27365E', '#2D3D68', '#4A4E62', '#3D4C78'] },
+    paper: { color: '#1D2A4D', patternColors: ['#223157', '#293962', '#3C445E', '#3D4C78'] },
     cover: { color: '#131C38', patternColors: ['#30344E', '#EE7F6B', '#FFD166', '#DCE4FF'] },
     ink: '#FFF6E0',
     secondaryInk: '#C5CDE6',

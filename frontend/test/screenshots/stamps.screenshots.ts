@@ -83,9 +83,12 @@ test('every stamp of the catalog', async ({ server, openPhone, capture, t }) => 
   })
   await phone.restart()
 
-  for (const [index, { species, codes }] of catalog.stamp_slots.entries()) {
+  await page.getByRole('tab', { name: t('common:tabs.pets') }).click()
+  for (const { species, codes } of catalog.stamp_slots) {
     await page.setViewportSize({ ...page.viewportSize()!, height: 760 + codes.length * 58 })
-    await page.getByTestId('pet-card').nth(index).click()
+    await page
+      .getByRole('button', { name: new RegExp(`^${t(`common:species.${species}`)}\\b`) })
+      .click()
     await page.getByRole('tab', { name: t('records:types.stamps.tab') }).click()
     await expect(page.getByText(t('stamps:album.complete'))).toBeVisible()
     await capture(page, `full_album_${species}`)

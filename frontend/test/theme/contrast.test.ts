@@ -1,3 +1,5 @@
+import { bookThemes } from '@/theme/book_themes'
+import { stampColors, stampPalettes } from '@/theme/stamp_palettes'
 import { colors, speciesTones, tones } from '@/theme/tokens'
 
 const LUMINANCE_WEIGHTS = [0.2126, 0.7152, 0.0722]
@@ -29,6 +31,12 @@ const textPairs = [
     onPrimary,
     background
   ]),
+  ...Object.values(bookThemes).flatMap(({ ink, secondaryInk, accent, paper }) =>
+    [ink, secondaryInk, accent].flatMap((color) =>
+      [paper.color, ...paper.patternColors].map((background) => [color, background])
+    )
+  ),
+  ...Object.values(stampPalettes).map(({ label }) => [stampColors.edge, label]),
   [onPrimary, colors.inverseSurface],
   [colors.highlight, colors.inverseSurface]
 ] as [string, string][]

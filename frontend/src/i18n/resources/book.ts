@@ -35,8 +35,14 @@ export const book = defineTranslations({
       title: 'Su curva de peso',
       summary_one: '{{name}} ha pasado {{count}} vez por la báscula.',
       summary_other: '{{name}} ha pasado {{count}} veces por la báscula.',
-      single: 'Pesa {{weight}}. Con un pesaje más empieza la curva.',
-      empty: 'Registra su peso dos veces y aquí aparecerá su curva.'
+      empty: 'Registra su peso y aquí aparecerá su curva.'
+    },
+    closing: {
+      active: {
+        title: 'Continuará…',
+        message: 'A {{name}} le quedan muchas páginas por estrenar.'
+      },
+      archived: { title: 'Con todo el cariño', message: 'Gracias por cada página, {{name}}.' }
     },
     locked: {
       title: 'Su historia, hecha libro',
@@ -101,8 +107,11 @@ export const book = defineTranslations({
       title: 'Weight curve',
       summary_one: '{{name}} has been on the scale {{count}} time.',
       summary_other: '{{name}} has been on the scale {{count}} times.',
-      single: 'Weighing in at {{weight}}. One more weight starts the curve.',
-      empty: 'Log the weight twice and the curve appears here.'
+      empty: 'Log the weight and the curve appears here.'
+    },
+    closing: {
+      active: { title: 'To be continued…', message: '{{name}} has many pages still to fill.' },
+      archived: { title: 'With all our love', message: 'Thank you for every page, {{name}}.' }
     },
     locked: {
       title: 'Their story, as a book',

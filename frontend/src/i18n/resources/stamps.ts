@@ -13,6 +13,7 @@ export const stamps = defineTranslations({
     },
     slot: {
       progress: '{{progress}} de {{threshold}}',
+      achieved: 'Reto cumplido: {{hint}}',
       unclaimed: 'Sin reclamar',
       awaitingServer: '¡Ya casi! El sello llega al sincronizar.',
       editProfile: 'Editar su perfil'
@@ -44,6 +45,7 @@ export const stamps = defineTranslations({
     },
     slot: {
       progress: '{{progress}} of {{threshold}}',
+      achieved: 'Challenge completed: {{hint}}',
       unclaimed: 'Not claimed',
       awaitingServer: 'Almost! The stamp arrives with the next sync.',
       editProfile: 'Edit the profile'

@@ -33,11 +33,12 @@ const SPARKLE = 'm0-5q0 5 5 5-5 0-5 5 0-5-5-5 5 0 5-5Z'
 const DIAMOND = 'm0-7 5 7-5 7-5-7Z'
 const BEAN = 'c-5-5 5-18 11-12s-6 17-11 12Z'
 const FISH = 'c4-6 11-6 15-1l5-4v10l-5-4c-4 5-11 5-15-1Z'
-const WINGS = 'c-6-16-21-9-8 1-9 6-1 14 8 1 9 13 17 5 8-1 13-10-2-17-8-1Z'
+const WINGS =
+  'm0-1c-5-8-12-10-15-8 0 7 2 10 7 11-6 6 0 13 8 2 8 11 14 4 8-2 5-1 7-4 7-11-3-2-10 0-15 8Z'
 const PETALS =
   'c-6-7-3-13 0-16 3 3 6 9 0 16 6-10 14-9 17-5-2 7-10 8-17 5 8 2 11 9 10 13-5 0-10-4-10-13 0 9-5 13-10 13-1-4 2-11 10-13-7 3-15 2-17-5 3-4 11-5 17 5Z'
 const FLAME = 'c-6-2-3-8 0-12 3 4 6 10 0 12Z'
-const BUTTERFLY_TRAIL = 'm0 0q14 14-4 22'
+const BUTTERFLY_BODY = 'm-3-9q3 1 3 6v9m0-9q0-5 3-6'
 
 export const SURFACE_PATTERNS: Record<ThemeCode, SurfacePattern> = {
   classic: {
@@ -96,8 +97,8 @@ export const SURFACE_PATTERNS: Record<ThemeCode, SurfacePattern> = {
   macondo: {
     tileSize: 88,
     layers: [
-      { path: repeatShape(WINGS, [22, 18], [66, 56]) },
-      { path: repeatShape(BUTTERFLY_TRAIL, [24, 30], [68, 65]), strokeWidth: 1 }
+      { path: repeatShape(WINGS, [22, 18], [66, 62]) },
+      { path: repeatShape(BUTTERFLY_BODY, [22, 18], [66, 62]), strokeWidth: 1.6 }
     ]
   },
   candles: {

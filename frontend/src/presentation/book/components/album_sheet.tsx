@@ -24,5 +24,5 @@ export function AlbumSheet({ theme, children }: AlbumSheetProps): ReactNode {
 
 const styles = StyleSheet.create({
   sheet: { ...bookShape, ...shadows.card },
-  content: { paddingVertical: spacing.lg, paddingHorizontal: spacing.xs }
+  content: { paddingVertical: spacing.md, paddingHorizontal: spacing.xs }
 })

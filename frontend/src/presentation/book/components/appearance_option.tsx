@@ -61,6 +61,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderWidth: 2,
     borderColor: colors.divider,
     borderRadius: radius.row,

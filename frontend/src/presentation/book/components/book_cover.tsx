@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { clamp } from 'react-native-reanimated'
 
 import type { Appearance } from '@/domain/book_access'
 import type { Pet } from '@/domain/records'
@@ -14,7 +15,9 @@ import { ThemedSurface } from './themed_surface'
 
 /** The cover's width at which `unit` is one point. */
 const REFERENCE_WIDTH = 340
-const LONG_NAME_LENGTH = 9
+const NAME_FONT_SIZE = { minimum: 20, maximum: 40 }
+/** The font size at which a name of one character would span the label. */
+const NAME_FIT_FACTOR = 330
 
 interface BookCoverProps {
   pet: Pet
@@ -29,8 +32,9 @@ export function BookCover({ pet, appearance, width, isMiniature }: BookCoverProp
   const { household } = useHousehold()
   const theme = bookThemes[appearance.theme]
   const unit = width / REFERENCE_WIDTH
-  const nameSize = (pet.name.length > LONG_NAME_LENGTH ? 26 : 40) * unit
-  const captionProps = { color: theme.secondaryInk, align: 'center', numberOfLines: 1 } as const
+  const nameSize =
+    clamp(NAME_FIT_FACTOR / pet.name.length, NAME_FONT_SIZE.minimum, NAME_FONT_SIZE.maximum) * unit
+  const captionProps = { color: theme.secondaryInk, align: 'center', numberOfLines: 2 } as const
 
   return (
     <ThemedSurface
@@ -55,7 +59,7 @@ export function BookCover({ pet, appearance, width, isMiniature }: BookCoverProp
           <AppText
             color={theme.ink}
             align="center"
-            numberOfLines={2}
+            numberOfLines={3}
             allowFontScaling={false}
             style={{ fontFamily: fonts.bold, fontSize: nameSize, lineHeight: nameSize * 1.3 }}
           >
@@ -73,7 +77,7 @@ export function BookCover({ pet, appearance, width, isMiniature }: BookCoverProp
 }
 
 const styles = StyleSheet.create({
-  cover: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingBottom: '10%' },
+  cover: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingBottom: '6%' },
   label: { borderRadius: radius.row, ...shadows.floating },
   stitching: { borderWidth: 1.5, borderStyle: 'dashed', borderRadius: radius.input }
 })

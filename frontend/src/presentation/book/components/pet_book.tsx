@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { useWindowDimensions } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { sortByDate } from '@/domain/record_order'
 import type { Pet } from '@/domain/records'
 import { splitIntoChunks } from '@/domain/split_into_chunks'
 import { listMoments } from '@/domain/stamp_album'
@@ -18,6 +19,7 @@ import { useBookAccess } from '../use_book_access'
 import { useGuideProgress } from '../use_guide_progress'
 import { BookCover } from './book_cover'
 import { BookLeaf } from './book_leaf'
+import { ClosingLeaf } from './closing_leaf'
 import { MomentsLeaf } from './moments_leaf'
 import { PageTurner } from './page_turner'
 import { StoryLeaf } from './story_leaf'
@@ -25,10 +27,10 @@ import { VaccineLeaf } from './vaccine_leaf'
 import { WeightLeaf } from './weight_leaf'
 
 /** The screen's header and page controls, and a page's heading and padding. */
-const RESERVED_HEIGHT = 212
+const RESERVED_HEIGHT = 214
 const RESERVED_WIDTH = 40
 const LIST_ROW_HEIGHT = 76
-const STAMP_CAPTION_HEIGHT = 72
+const STAMP_CAPTION_HEIGHT = 60
 
 interface PetBookProps {
   pet: Pet
@@ -53,14 +55,8 @@ export function PetBook({ pet }: PetBookProps): ReactNode {
   const countRows = (rowHeight: number): number =>
     Math.max(2, Math.floor(contentHeight / rowHeight))
   const listRowCount = countRows(LIST_ROW_HEIGHT * fontScale)
-  const slotsPerPage = columnCount * countRows(stampSize + STAMP_CAPTION_HEIGHT * fontScale)
-  const vaccines = [...records.vaccines].sort((first, second) =>
-    first.given_on.localeCompare(second.given_on)
-  )
-  const weights = [...records.weights].sort(
-    (first, second) =>
-      first.on.localeCompare(second.on) || first.created_at.localeCompare(second.created_at)
-  )
+  const stampRowCount = countRows(stampSize + STAMP_CAPTION_HEIGHT * fontScale)
+  const vaccines = sortByDate(records.vaccines, (vaccine) => vaccine.given_on)
   const coverWidth = Math.min(width - RESERVED_WIDTH, contentHeight * 0.75)
 
   const pages = [
@@ -70,10 +66,15 @@ export function PetBook({ pet }: PetBookProps): ReactNode {
       <MomentsLeaf key={`moments/${index}`} theme={theme} moments={moments} />
     )),
     ...(vaccines.length > 0 ? splitIntoChunks(vaccines, listRowCount) : [[]]).map((rows, index) => (
-      <VaccineLeaf key={`vaccines/${index}`} theme={theme} vaccines={rows} />
+      <VaccineLeaf
+        key={`vaccines/${index}`}
+        theme={theme}
+        vaccines={rows}
+        rowCount={listRowCount}
+      />
     )),
-    <WeightLeaf key="weights" theme={theme} pet={pet} weights={weights} />,
-    ...splitIntoChunks(album.slots, slotsPerPage).map((slots, index) => (
+    <WeightLeaf key="weights" theme={theme} pet={pet} weights={records.weights} />,
+    ...splitIntoChunks(album.slots, columnCount * stampRowCount).map((slots, index) => (
       <BookLeaf
         key={`stamps/${index}`}
         theme={theme}
@@ -82,12 +83,14 @@ export function PetBook({ pet }: PetBookProps): ReactNode {
       >
         <StampGrid
           slots={slots}
+          rowHeight={contentHeight / stampRowCount}
           theme={bookThemes[theme]}
           canClaim={canClaim}
           onSelect={setSelectedCode}
         />
       </BookLeaf>
-    ))
+    )),
+    <ClosingLeaf key="closing" theme={theme} pet={pet} />
   ]
 
   return (

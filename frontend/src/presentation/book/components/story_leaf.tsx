@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import type { Appearance } from '@/domain/book_access'
 import type { Pet } from '@/domain/records'
@@ -14,6 +14,8 @@ import { usePetLabels } from '../../records/use_pet_labels'
 import { BookLeaf } from './book_leaf'
 import { DecoratedPortrait } from './decorated_portrait'
 
+const PORTRAIT_HEIGHT_FRACTION = 0.24
+
 interface StoryLeafProps {
   pet: Pet
   appearance: Appearance
@@ -22,6 +24,7 @@ interface StoryLeafProps {
 export function StoryLeaf({ pet, appearance }: StoryLeafProps): ReactNode {
   const { t } = useTranslation('book')
   const { formatDate, formatList } = useFormatters()
+  const { height } = useWindowDimensions()
   const { household } = useHousehold()
   const { species, age } = usePetLabels(pet)
   const members = [...useMembers()].sort((first, second) =>
@@ -54,10 +57,16 @@ export function StoryLeaf({ pet, appearance }: StoryLeafProps): ReactNode {
   return (
     <BookLeaf theme={appearance.theme} title={t('story.title')}>
       <View style={styles.story}>
-        <DecoratedPortrait pet={pet} decoration={appearance.decoration} size={168} />
-        <AppText variant="input" color={theme.ink} align="center">
-          {sentences.join(' ')}
-        </AppText>
+        <DecoratedPortrait
+          pet={pet}
+          decoration={appearance.decoration}
+          size={height * PORTRAIT_HEIGHT_FRACTION}
+        />
+        {sentences.map((sentence) => (
+          <AppText key={sentence} variant="input" color={theme.ink} align="center">
+            {sentence}
+          </AppText>
+        ))}
       </View>
       <View style={styles.facts}>
         {facts.map(({ label, value }) => (
@@ -79,7 +88,7 @@ export function StoryLeaf({ pet, appearance }: StoryLeafProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  story: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  story: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
   facts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   fact: {
     flexGrow: 1,

@@ -13,14 +13,16 @@ import { radius, spacing } from '@/theme/tokens'
 
 import { AppText } from '../../components/app_text'
 import { BookLeaf } from './book_leaf'
-import { LeafEmptyState } from './leaf_empty_state'
+import { LeafMessage } from './leaf_message'
 
 interface VaccineLeafProps {
   theme: ThemeCode
   vaccines: Vaccine[]
+  /** The card is padded to this length with blank rows, like a paper one. */
+  rowCount: number
 }
 
-export function VaccineLeaf({ theme: themeCode, vaccines }: VaccineLeafProps): ReactNode {
+export function VaccineLeaf({ theme: themeCode, vaccines, rowCount }: VaccineLeafProps): ReactNode {
   const { t } = useTranslation('book')
   const { formatDate } = useFormatters()
   const catalog = useCatalog()
@@ -29,7 +31,7 @@ export function VaccineLeaf({ theme: themeCode, vaccines }: VaccineLeafProps): R
   if (vaccines.length === 0) {
     return (
       <BookLeaf theme={themeCode} title={t('vaccines.title')}>
-        <LeafEmptyState theme={theme} illustration="vaccines" message={t('vaccines.empty')} />
+        <LeafMessage theme={theme} illustration="vaccines" message={t('vaccines.empty')} />
       </BookLeaf>
     )
   }
@@ -55,6 +57,11 @@ export function VaccineLeaf({ theme: themeCode, vaccines }: VaccineLeafProps): R
             </View>
           </View>
         ))}
+        {Array.from({ length: rowCount - vaccines.length }, (_, index) => (
+          <View key={index} style={[styles.row, styles.blankRow, { borderColor: theme.line }]}>
+            <View style={[styles.seal, { borderColor: theme.line }]} />
+          </View>
+        ))}
       </View>
       <AppText variant="small" color={theme.secondaryInk} align="center">
         {t('vaccines.disclaimer')}
@@ -66,6 +73,15 @@ export function VaccineLeaf({ theme: themeCode, vaccines }: VaccineLeafProps): R
 const styles = StyleSheet.create({
   card: { borderWidth: 1.5, borderRadius: radius.row },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.md },
+  blankRow: { justifyContent: 'flex-end', borderTopWidth: 1 },
   texts: { flex: 1 },
-  seal: { padding: spacing.sm, borderWidth: 1.5, borderStyle: 'dashed', borderRadius: radius.pill }
+  seal: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderRadius: radius.pill
+  }
 })

@@ -1,70 +1,74 @@
-import type { ReactNode } from 'react'
+import { useMemo, useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import type { ThemeCode } from '@/domain/book_access'
 import type { Pet, Weight } from '@/domain/records'
+import { sortWeights } from '@/domain/weight'
 import { useFormatters } from '@/i18n/use_formatters'
 import { bookThemes } from '@/theme/book_themes'
-import { spacing } from '@/theme/tokens'
+import { colors, shadows, spacing } from '@/theme/tokens'
 
 import { AppText } from '../../components/app_text'
+import { WeightChart } from '../../weights/components/weight_chart'
+import { formatWeight } from '../../weights/weight_text'
 import { BookLeaf } from './book_leaf'
-import { LeafEmptyState } from './leaf_empty_state'
-import { WeightCurve } from './weight_curve'
+import { LeafMessage } from './leaf_message'
 
 interface WeightLeafProps {
   theme: ThemeCode
   pet: Pet
-  /** Oldest first. */
   weights: Weight[]
 }
 
 export function WeightLeaf({ theme: themeCode, pet, weights }: WeightLeafProps): ReactNode {
   const { t } = useTranslation('book')
-  const { formatDate, formatDecimal } = useFormatters()
-  const formatWeight = (weight: Weight): string => `${formatDecimal(Number(weight.kg))} kg`
+  const formatters = useFormatters()
+  const sortedWeights = useMemo(() => sortWeights(weights), [weights])
+  const [selectedId, setSelectedId] = useState<string | null>(null)
+  const selected = sortedWeights.find(({ id }) => id === selectedId) ?? sortedWeights.at(-1)
   const theme = bookThemes[themeCode]
-  const [first, last] = [weights[0], weights.at(-1)]
 
-  if (!first || !last || first.on === last.on) {
-    const message = last ? t('weights.single', { weight: formatWeight(last) }) : t('weights.empty')
-    return (
-      <BookLeaf theme={themeCode} title={t('weights.title')}>
-        <LeafEmptyState theme={theme} illustration="weight" message={message} />
-      </BookLeaf>
-    )
-  }
   return (
     <BookLeaf theme={themeCode} title={t('weights.title')}>
-      <View style={styles.content}>
-        <AppText variant="display" color={theme.ink} align="center">
-          {formatWeight(last)}
-        </AppText>
-        <AppText color={theme.secondaryInk} align="center">
-          {t('weights.summary', { name: pet.name, count: weights.length })}
-        </AppText>
-        <WeightCurve weights={weights} theme={theme} />
-        <View style={styles.ends}>
-          {[first, last].map((weight) => (
-            <View key={weight.id} style={[styles.end, weight === last && styles.lastEnd]}>
-              <AppText variant="bodyBold" color={theme.ink}>
-                {formatWeight(weight)}
-              </AppText>
-              <AppText variant="caption" color={theme.secondaryInk}>
-                {formatDate(weight.on)}
-              </AppText>
-            </View>
-          ))}
+      {selected ? (
+        <View style={styles.content}>
+          <View style={styles.clipping}>
+            <View style={[styles.tape, { backgroundColor: theme.spine }]} />
+            <AppText variant="title" align="center">
+              {formatWeight(formatters, pet.species, selected.kg)}
+            </AppText>
+            <AppText variant="caption" align="center">
+              {formatters.formatDate(selected.on, 'long')}
+            </AppText>
+            <WeightChart
+              species={pet.species}
+              weights={sortedWeights}
+              selected={selected}
+              onSelect={({ id }) => setSelectedId(id)}
+            />
+          </View>
+          <AppText variant="input" color={theme.ink} align="center">
+            {t('weights.summary', { name: pet.name, count: weights.length })}
+          </AppText>
         </View>
-      </View>
+      ) : (
+        <LeafMessage theme={theme} illustration="weight" message={t('weights.empty')} />
+      )}
     </BookLeaf>
   )
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
-  ends: { flexDirection: 'row' },
-  end: { flex: 1 },
-  lastEnd: { alignItems: 'flex-end' }
+  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl, paddingTop: spacing.sm },
+  clipping: {
+    padding: spacing.sm,
+    paddingTop: spacing.lg,
+    backgroundColor: colors.card,
+    transform: [{ rotate: '-1deg' }],
+    // A drag over the chart turns the page. A screen reader can still step through its points.
+    pointerEvents: 'none',
+    ...shadows.card
+  },
+  tape: { position: 'absolute', top: -10, alignSelf: 'center', width: 88, height: 20, opacity: 0.6 }
 })

@@ -16,7 +16,7 @@ import { StampImprint } from './stamp_imprint'
 
 const STAMP_SIZE = 56
 /** Leaves the emergency button of Home's header visible. */
-const RIGHT_INSET = 140
+const RIGHT_INSET = 150
 
 interface CelebrationToastProps {
   stamp: Stamp

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
+import type { Stamp } from '@/domain/records'
 import type { StampSlot } from '@/domain/stamp_album'
 import { useLanguage } from '@/i18n/use_formatters'
 import { colors, spacing } from '@/theme/tokens'
@@ -23,6 +24,12 @@ export function SlotDescription({ slot }: SlotDescriptionProps): ReactNode {
   const { title, status } = useSlotText(slot)
   const { rule, stamp, progress } = slot
 
+  function describeOrigin({ created_by: userId }: Stamp): string {
+    if (!rule) return t('claim.claimedBy', { name: getMemberName(userId) })
+    const hint = rule.hint[language]
+    return slot.isCounted ? t('slot.achieved', { hint }) : hint
+  }
+
   if (stamp) {
     return (
       <View style={styles.description}>
@@ -30,7 +37,7 @@ export function SlotDescription({ slot }: SlotDescriptionProps): ReactNode {
           {status}
         </AppText>
         <AppText color={colors.textSecondary} align="center">
-          {rule?.hint[language] ?? t('claim.claimedBy', { name: getMemberName(stamp.created_by) })}
+          {describeOrigin(stamp)}
         </AppText>
         <View>
           <SyncBadge recordId={stamp.id} />

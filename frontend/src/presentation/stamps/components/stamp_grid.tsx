@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native'
 
 import type { StampSlot } from '@/domain/stamp_album'
 import type { BookTheme } from '@/theme/book_themes'
-import { spacing } from '@/theme/tokens'
 
 import { useStampGridLayout } from '../use_stamp_grid_layout'
 import { StampCell } from './stamp_cell'
@@ -14,16 +13,30 @@ const TILT_DEGREES = [-4, 3, -2, 4, -3, 2, 5]
 interface StampGridProps {
   slots: StampSlot[]
   theme: BookTheme
+  /** The least height of a row, to spread the rows over a page. */
+  rowHeight?: number
   canClaim: boolean
   onSelect(code: string): void
 }
 
-export function StampGrid({ slots, theme, canClaim, onSelect }: StampGridProps): ReactNode {
+export function StampGrid({
+  slots,
+  theme,
+  rowHeight,
+  canClaim,
+  onSelect
+}: StampGridProps): ReactNode {
   const { columnCount, stampSize } = useStampGridLayout()
   return (
     <View style={styles.grid}>
       {slots.map((slot, index) => (
-        <View key={slot.definition.code} style={{ width: `${Math.floor(100 / columnCount)}%` }}>
+        <View
+          key={slot.definition.code}
+          style={[
+            styles.cell,
+            { width: `${Math.floor(100 / columnCount)}%`, minHeight: rowHeight }
+          ]}
+        >
           <StampCell
             slot={slot}
             theme={theme}
@@ -39,5 +52,6 @@ export function StampGrid({ slots, theme, canClaim, onSelect }: StampGridProps):
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.lg }
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  cell: { paddingVertical: 6 }
 })

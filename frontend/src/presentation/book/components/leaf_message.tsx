@@ -7,15 +7,15 @@ import { spacing } from '@/theme/tokens'
 import { AppText } from '../../components/app_text'
 import { Illustration, type IllustrationName } from '../../components/illustrations/illustration'
 
-interface LeafEmptyStateProps {
+interface LeafMessageProps {
   theme: BookTheme
   illustration: IllustrationName
   message: string
 }
 
-export function LeafEmptyState({ theme, illustration, message }: LeafEmptyStateProps): ReactNode {
+export function LeafMessage({ theme, illustration, message }: LeafMessageProps): ReactNode {
   return (
-    <View style={styles.emptyState}>
+    <View style={styles.content}>
       <Illustration name={illustration} />
       <AppText color={theme.secondaryInk} align="center">
         {message}
@@ -25,5 +25,5 @@ export function LeafEmptyState({ theme, illustration, message }: LeafEmptyStateP
 }
 
 const styles = StyleSheet.create({
-  emptyState: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg }
+  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg }
 })
