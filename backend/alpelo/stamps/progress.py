@@ -5,11 +5,13 @@ The app computes the same counts for locked slots. `test_vectors/stamp_progress.
 
 from collections.abc import Collection
 from datetime import date
+from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
 from dateutil.relativedelta import relativedelta
 from django.contrib.postgres.expressions import ArraySubquery
+from django.db import connection
 from django.db.models import Min, OuterRef, Q, QuerySet, Value
 from django.db.models.functions import Trunc
 
@@ -36,6 +38,7 @@ MODEL_BY_RECORD_TYPE: dict[str | None, type[PetRecord]] = {
     model.record_type: model for model in DATE_FIELD_BY_MODEL
 }
 COLUMN_BY_API_FIELD = {"photo_key": "photo_id", "sticker_key": "sticker_id"}
+COMPILED_QUERY_COUNT = 256
 
 
 def matches_measure(*, record: SyncedRecord, measure: Measure) -> bool:
@@ -58,11 +61,19 @@ def read_record_dates(
     """Return each pet's progress in each measure of `limits`, up to its limit, in one query."""
     if not limits:
         return {}
-    subqueries = [
-        ArraySubquery(_select_dates(measure, today)[:limit]) for measure, limit in limits.items()
-    ]
-    rows = Pet.objects.filter(id__in=pet_ids).values_list("id", *subqueries)
-    return {pet_id: dict(zip(limits, dates, strict=True)) for pet_id, *dates in rows}
+    sql, params = _compile_dates_query(tuple(limits.items()), today)
+    with connection.cursor() as cursor:
+        cursor.execute(f"SELECT * FROM ({sql}) pet WHERE id = ANY(%s)", [*params, list(pet_ids)])
+        return {pet_id: dict(zip(limits, dates, strict=True)) for pet_id, *dates in cursor}
+
+
+@lru_cache(maxsize=COMPILED_QUERY_COUNT)
+def _compile_dates_query(
+    limits: tuple[tuple[Measure, int], ...], today: date
+) -> tuple[str, tuple[Any, ...]]:
+    """Return the query for all pets. Compiling it takes longer than running it, so it is cached."""
+    subqueries = [ArraySubquery(_select_dates(measure, today)[:limit]) for measure, limit in limits]
+    return Pet.objects.values_list("id", *subqueries).query.sql_with_params()
 
 
 def _select_dates(measure: Measure, today: date) -> QuerySet[Any, Any]:

@@ -92,7 +92,8 @@ def _award_stamps(write: HouseholdWrite, candidates: Candidates) -> None:
 
 def _read_earned_codes(pets: Collection[Pet]) -> dict[UUID, set[str]]:
     earned_codes: dict[UUID, set[str]] = defaultdict(set)
-    for pet_id, code in Stamp.objects.filter(pet__in=list(pets)).values_list("pet_id", "code"):
+    stamps = Stamp.objects.filter(pet_id__in=[pet.id for pet in pets])
+    for pet_id, code in stamps.values_list("pet_id", "code"):
         earned_codes[pet_id].add(code)
     return earned_codes
 

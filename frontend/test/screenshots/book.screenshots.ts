@@ -11,7 +11,6 @@ test('gift, guide and book', async ({ server, openPhone, capture, t }) => {
   const nextButton = page.getByRole('button', { name: t('book:pager.next') })
 
   await page.getByText(t('book:guide.fillStamps.detail')).scrollIntoViewIfNeeded()
-  await page.mouse.wheel(0, 2000)
   await capture(page, 'gift_and_guide')
   await page.getByRole('button', { name: t('book:guide.openBook.title'), exact: true }).click()
   await expect(nextButton).toBeEnabled()
@@ -20,6 +19,11 @@ test('gift, guide and book', async ({ server, openPhone, capture, t }) => {
     await nextButton.click()
   }
   await capture(page, 'page_last')
+
+  await page.mouse.move(40, 300)
+  await page.mouse.down()
+  await page.mouse.move(210, 300, { steps: 5 })
+  await capture(page, 'page_turning')
 })
 
 test('book of a new pet', async ({ server, openPhone, capture, t }) => {

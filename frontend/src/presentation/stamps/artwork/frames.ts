@@ -37,11 +37,14 @@ function createScallopPath(lobeCount: number, radius: number, lobeRadius: number
 }
 
 const POSTAGE_OUTLINE = [
-  'M-38.5-44',
-  'h2.5a3 3 0 0 0 6 0h2.5'.repeat(7),
-  'v2.5a3 3 0 0 0 0 6v2.5'.repeat(8),
-  'h-2.5a3 3 0 0 0-6 0h-2.5'.repeat(7),
-  'v-2.5a3 3 0 0 0 0-6v-2.5'.repeat(8),
+  'M-38.5-44h5.5',
+  'h2.5a3 3 0 0 0 6 0h2.5'.repeat(6),
+  'h5.5v5.5',
+  'v2.5a3 3 0 0 0 0 6v2.5'.repeat(7),
+  'v5.5h-5.5',
+  'h-2.5a3 3 0 0 0-6 0h-2.5'.repeat(6),
+  'h-5.5v-5.5',
+  'v-2.5a3 3 0 0 0 0-6v-2.5'.repeat(7),
   'Z'
 ].join('')
 
