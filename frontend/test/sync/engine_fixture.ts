@@ -65,7 +65,7 @@ export async function setUpEngine(rows: RowsByType = {}) {
 
   const engine = await startEngine()
   await engine.pullAll()
-  return { server, device, pet, engine, startEngine }
+  return { server, device, api, pet, engine, startEngine }
 }
 
 export function createVaccine(engine: SyncEngine, fields: Partial<RecordFields<'vaccines'>> = {}) {

@@ -7,7 +7,8 @@ export const treatmentDoses = defineTranslations({
       pending: 'Pendiente',
       given: 'Dada',
       skipped: 'Omitida',
-      missed: 'Se pasó la hora'
+      missed: 'Se pasó la hora',
+      unverified: 'Sin confirmar'
     },
     moment: {
       time_one: 'a la {{time}}',
@@ -39,12 +40,12 @@ export const treatmentDoses = defineTranslations({
       now: 'Dar ahora',
       nowDescription: 'Queda registrada con la hora actual',
       anyway: 'Registrarla de todos modos',
-      done: 'Dosis registrada: {{medicine}}, {{dose}}'
+      done: 'Dosis registrada\n{{medicine}}, {{dose}}'
     },
     guide: {
       title: 'Primero toca, luego dale la dosis',
       message:
-        'Toca «Dar» antes de darle el medicamento. Así comprobamos que nadie más lo haya hecho. Cuando veas la marca verde, dáselo.',
+        'Toca «Dar» antes de darle el medicamento. Así comprobamos que nadie más lo haya hecho. Dáselo cuando veas «Dosis registrada».',
       confirm: 'Entendido, registrar la dosis'
     },
     alreadyGiven: {
@@ -58,7 +59,7 @@ export const treatmentDoses = defineTranslations({
     tooClose: {
       title: 'Hay otra dosis muy cerca',
       message:
-        'Una dosis de este medicamento se dio {{moment}} ({{name}}). Si tienes dudas, consulta al veterinario antes de dar otra.'
+        'Este medicamento ya se dio {{moment}} y lo registró {{name}}. Consulta al veterinario antes de dar otra dosis.'
     },
     skipped: {
       title: 'Esta dosis se omitió a propósito',
@@ -117,7 +118,8 @@ export const treatmentDoses = defineTranslations({
       pending: 'Pending',
       given: 'Given',
       skipped: 'Skipped',
-      missed: 'Missed'
+      missed: 'Missed',
+      unverified: 'Not confirmed'
     },
     moment: {
       time_one: 'at {{time}}',
@@ -149,12 +151,12 @@ export const treatmentDoses = defineTranslations({
       now: 'Give now',
       nowDescription: 'It is recorded with the current time',
       anyway: 'Record it anyway',
-      done: 'Dose recorded: {{medicine}}, {{dose}}'
+      done: 'Dose recorded\n{{medicine}}, {{dose}}'
     },
     guide: {
       title: 'Tap first, then give the medicine',
       message:
-        'Tap Give before giving the medicine, so that we can check that nobody else has. Give it once you see the green mark.',
+        'Tap Give before giving the medicine, so that we can check that nobody else has. Give it once you see “Dose recorded”.',
       confirm: 'Got it, record the dose'
     },
     alreadyGiven: {
@@ -168,7 +170,7 @@ export const treatmentDoses = defineTranslations({
     tooClose: {
       title: 'Another dose is very close',
       message:
-        'A dose of this medicine was given by {{name}} {{moment}}. If in doubt, ask the vet before giving another.'
+        'A dose of this medicine was given by {{name}} {{moment}}. Ask the vet before giving another.'
     },
     skipped: {
       title: 'This dose was skipped on purpose',

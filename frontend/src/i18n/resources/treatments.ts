@@ -98,9 +98,10 @@ export const treatments = defineTranslations({
     earlier: {
       title_one: 'Hoy ya pasó una dosis',
       title_other: 'Hoy ya pasaron {{count}} dosis',
-      question: '¿Se dio la dosis {{moment}}?',
-      given: 'Sí, se dio',
-      open: 'Todavía no',
+      question_one: '¿Se dio la dosis de la {{time}}?',
+      question_other: '¿Se dio la dosis de las {{time}}?',
+      given: 'Sí',
+      open: 'Aún no',
       skipped: 'No hacía falta'
     },
     errors: {
@@ -207,8 +208,9 @@ export const treatments = defineTranslations({
     earlier: {
       title_one: 'One of today’s doses has passed',
       title_other: '{{count}} of today’s doses have passed',
-      question: 'Was the dose {{moment}} given?',
-      given: 'Yes, it was',
+      question_one: 'Was the {{time}} dose given?',
+      question_other: 'Was the {{time}} dose given?',
+      given: 'Yes',
       open: 'Not yet',
       skipped: 'Not needed'
     },

@@ -34,7 +34,8 @@ export function useDoseText(): DoseText {
 
   function describeAmount(entry: DoseEntry): string {
     const { route } = entry.treatment
-    const { dose } = getDoseContent(entry)
+    // A line must not break between a number and its unit.
+    const dose = getDoseContent(entry).dose.replace(/(\d) /g, '$1\u00a0')
     return route === 'other' ? dose : `${dose}, ${t(`routes.${route}`).toLowerCase()}`
   }
 

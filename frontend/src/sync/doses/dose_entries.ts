@@ -5,6 +5,9 @@ import type { Dose, Treatment } from '@/domain/records'
 
 import type { OutboxEdit } from '../outbox/outbox_edit'
 
+/** `dueTime` is `due_at` in epoch milliseconds. */
+type TimedEntry = DoseEntry & { dueTime: number }
+
 interface DoseSource {
   /** With the outbox applied. */
   treatments: Treatment[]
@@ -13,7 +16,7 @@ interface DoseSource {
 }
 
 /** Returns the uncancelled doses as they will be once the outbox is sent, earliest first. */
-export function listDoseEntries({ treatments, doses, edits }: DoseSource, now: Date): DoseEntry[] {
+export function listDoseEntries({ treatments, doses, edits }: DoseSource, now: Date): TimedEntry[] {
   const dosesByTreatmentId = new Map<string, Dose[]>(treatments.map(({ id }) => [id, []]))
   for (const dose of doses) dosesByTreatmentId.get(dose.treatment_id)?.push(dose)
 
@@ -22,7 +25,7 @@ export function listDoseEntries({ treatments, doses, edits }: DoseSource, now: D
       const ownEdits = edits.filter((edit) => edit.recordId === treatment.id)
       return applyEdits(treatment, dosesByTreatmentId.get(treatment.id) ?? [], ownEdits, now)
         .filter((dose) => !isCancelled(dose, treatment))
-        .map((dose) => ({ dose, treatment }))
+        .map((dose) => ({ dose, treatment, dueTime: Date.parse(dose.due_at) }))
     })
     .sort(compareEntries)
 }
@@ -38,9 +41,6 @@ function applyEdits(treatment: Treatment, rows: Dose[], edits: OutboxEdit[], now
 }
 
 /** The order never depends on the status, so no row moves under a finger when a dose is given. */
-function compareEntries(first: DoseEntry, second: DoseEntry): number {
-  return (
-    Date.parse(first.dose.due_at) - Date.parse(second.dose.due_at) ||
-    (first.treatment.id < second.treatment.id ? -1 : 1)
-  )
+function compareEntries(first: TimedEntry, second: TimedEntry): number {
+  return first.dueTime - second.dueTime || (first.treatment.id < second.treatment.id ? -1 : 1)
 }

@@ -1,7 +1,7 @@
 import { useMemo } from 'react'
 
-import { addToDate, type CalendarDate } from '@/domain/calendar_date'
-import { getDueDate, type DoseEntry } from '@/domain/dose_status'
+import { addToDate, toLocalInstant, type CalendarDate } from '@/domain/calendar_date'
+import type { DoseEntry } from '@/domain/dose_status'
 
 import type { RecordFilter } from '../cache/partition'
 import { listDoseEntries } from '../doses/dose_entries'
@@ -46,11 +46,12 @@ export function useDoses(range: DoseRange): DosesResult {
     // Without its rows, an edited treatment's given doses would be projected as pending.
     if (doses.isLoading) return []
     const selected = treatments.rows.filter(({ id }) => id === (treatmentId ?? id))
+    const startTime = toLocalInstant(fromDate, '00:00').getTime()
+    const endTime = toDate
+      ? toLocalInstant(addToDate(toDate, 1, 'day'), '00:00').getTime()
+      : Infinity
     return listDoseEntries({ treatments: selected, doses: doses.rows, edits }, new Date()).filter(
-      ({ dose }) => {
-        const dueDate = getDueDate(dose)
-        return fromDate <= dueDate && dueDate <= (toDate ?? dueDate)
-      }
+      ({ dueTime }) => startTime <= dueTime && dueTime < endTime
     )
   }, [treatments.rows, doses.rows, doses.isLoading, edits, treatmentId, fromDate, toDate])
   return { ...combineLoadStates([treatments, doses]), entries }

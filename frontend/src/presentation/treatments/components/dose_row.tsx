@@ -18,11 +18,13 @@ import { useDoseText } from '../use_dose_text'
 import { GiveButton } from './give_button'
 import { GivenMark } from './given_mark'
 
+const MAXIMUM_NOTE_LENGTH = 160
+
 const STATUS_TONES = {
   given: 'success',
   missed: 'danger',
   skipped: 'neutral',
-  pending: 'neutral'
+  pending: 'primary'
 } as const
 
 interface DoseRowProps {
@@ -31,6 +33,13 @@ interface DoseRowProps {
   heading?: 'medicine_and_pet' | 'medicine' | 'time'
   /** Adds the date of a dose that is not due today. */
   showsDate?: boolean
+}
+
+/** The dose's page shows the whole text. */
+function truncateNote(text: string): string {
+  const characters = [...text]
+  if (characters.length <= MAXIMUM_NOTE_LENGTH) return text
+  return `${characters.slice(0, MAXIMUM_NOTE_LENGTH).join('')}…`
 }
 
 /** A dose with its status or its Give button. It opens the dose's page. */
@@ -62,6 +71,7 @@ export function DoseRow({
   const { medicine } = getDoseContent(entry)
   const titles = { medicine_and_pet: t('dose.title', { medicine, pet: pet.name }), medicine, time }
   const amount = describeAmount(entry)
+  const timeAndAmount = date ? [time, amount] : [`${time} · ${amount}`]
 
   return (
     // Only a mark that appears in a visible row is animated. The key resets a recycled list cell.
@@ -71,16 +81,19 @@ export function DoseRow({
         testID="dose-row"
         variant={isMuted ? 'muted' : status === 'missed' ? 'overdue' : 'default'}
         title={titles[heading]}
-        lines={[heading === 'time' ? amount : `${time} · ${amount}`, treatment.instructions]}
+        lines={[
+          ...(heading === 'time' ? [amount] : timeAndAmount),
+          truncateNote(treatment.instructions)
+        ]}
         status={
           status === 'pending' && hasButton
             ? undefined
             : {
-                text: describeStatus(dose, status),
+                text: truncateNote(describeStatus(dose, status)),
                 tone: isMuted ? 'neutral' : STATUS_TONES[status]
               }
         }
-        badge={hasEdit && <SyncBadge recordId={treatment.id} />}
+        badge={hasEdit && isOpen && <SyncBadge recordId={treatment.id} />}
         trailing={
           hasButton ? <GiveButton entry={entry} pet={pet} /> : status === 'given' && <GivenMark />
         }

@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import Clock from 'lucide-react-native/icons/clock'
+import CloudOff from 'lucide-react-native/icons/cloud-off'
 import SkipForward from 'lucide-react-native/icons/skip-forward'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -20,7 +21,8 @@ const APPEARANCES = {
   given: { ...tones.success, Icon: Check },
   skipped: { ...tones.warning, Icon: SkipForward },
   missed: { ...tones.danger, Icon: CircleAlert },
-  pending: { ...tones.primary, Icon: Clock }
+  pending: { ...tones.primary, Icon: Clock },
+  stale: { ...tones.warning, Icon: CloudOff }
 }
 
 interface DoseStatusPanelProps {
@@ -33,8 +35,9 @@ export function DoseStatusPanel({ dose, freshness }: DoseStatusPanelProps): Reac
   const { t } = useTranslation('treatments')
   const status = getDoseStatus(dose, useNow())
   const { describeStatus } = useDoseText()
-  const { color, tint, Icon } = APPEARANCES[status]
   const isOpen = status === 'pending' || status === 'missed'
+  const isUnverified = isOpen && freshness === 'stale'
+  const { color, tint, Icon } = APPEARANCES[isUnverified ? 'stale' : status]
 
   return (
     <LayoutAnimationConfig skipEntering>
@@ -47,7 +50,7 @@ export function DoseStatusPanel({ dose, freshness }: DoseStatusPanelProps): Reac
           <Icon color={colors.onPrimary} size={30} strokeWidth={2.5} />
         </Animated.View>
         <AppText variant="title" color={color} align="center">
-          {t(`status.${status}`)}
+          {t(isUnverified ? 'status.unverified' : `status.${status}`)}
         </AppText>
         <AppText color={color} align="center">
           {isOpen ? t(`freshness.${freshness}`) : describeStatus(dose, status)}

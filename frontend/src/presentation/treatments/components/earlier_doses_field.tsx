@@ -2,6 +2,8 @@ import { useFormikContext } from 'formik'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { useFormatters } from '@/i18n/use_formatters'
+
 import { ChipGroup } from '../../components/chip_group'
 import { Field } from '../../components/form/field'
 import { FormCard } from '../../components/form/form_card'
@@ -12,14 +14,13 @@ import {
   type EarlierDoseAnswer,
   type TreatmentFormValues
 } from '../treatment_form_model'
-import { useDoseText } from '../use_dose_text'
 
 const ANSWERS: EarlierDoseAnswer[] = ['given', 'open', 'skipped']
 
 /** Asks about each of today's doses that was due before the treatment is saved. */
 export function EarlierDosesField(): ReactNode {
   const { t } = useTranslation('treatments')
-  const { describeMoment } = useDoseText()
+  const { formatTime } = useFormatters()
   const { values } = useFormikContext<TreatmentFormValues>()
   const { value, setValue, error, anchorRef } =
     useFormField<TreatmentFormValues['earlier_doses']>('earlier_doses')
@@ -30,7 +31,10 @@ export function EarlierDosesField(): ReactNode {
   return (
     <FormCard title={t('earlier.title', { count: doses.length })}>
       {doses.map(({ time, dueAt }) => {
-        const label = t('earlier.question', { moment: describeMoment(dueAt.toISOString()) })
+        const label = t('earlier.question', {
+          time: formatTime(time),
+          count: dueAt.getHours() % 12
+        })
         const answer = value[time]
         return (
           <Field

@@ -62,7 +62,7 @@ export function GiveButton({ entry: { dose, treatment }, pet }: GiveButtonProps)
           },
           {
             icon: SkipForward,
-            tone: 'neutral',
+            tone: 'warning',
             label: t('skip.action'),
             description: t('skip.description'),
             onPress: () => navigation.navigate('SkipDose', getDoseParams(dose))
