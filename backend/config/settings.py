@@ -114,6 +114,8 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 1,
     "max_size": env.int("DATABASE_POOL_SIZE", default=10),
     "timeout": 10,
+    # The default keeps doubling the retry delay for 5 minutes, which prolongs an outage.
+    "reconnect_timeout": 2,
 }
 
 REDIS_URL: str = env.str("REDIS_URL")
