@@ -1,7 +1,8 @@
 import { addToDate, type CalendarDate } from './calendar_date'
 
 export interface TimeTicks {
-  unit: 'day' | 'month' | 'year'
+  /** Month ticks fall on a month's first day, and include each 1 January in steps under a year. */
+  unit: 'day' | 'month'
   dates: CalendarDate[]
 }
 
@@ -46,7 +47,7 @@ export function listTimeTicks(
   const dates = listIntegers(Math.ceil(firstMonth / monthStep), Math.floor(lastMonth / monthStep))
     .map((index) => index * monthStep)
     .map(toMonthStartDate)
-  return { unit: monthStep < 12 ? 'month' : 'year', dates }
+  return { unit: 'month', dates }
 }
 
 /** Returns where `date` lies from `from` (0) to `to` (1). A span of one day is centred. */

@@ -1,4 +1,5 @@
 import type { CalendarDate } from './calendar_date'
+import { listOpenCheckups } from './checkups'
 import type { Deworming, Vaccine, Visit } from './records'
 import { normalizeText } from './search_text'
 import { findScheduleEntry, type VaccineCatalog } from './vaccine_schedule'
@@ -59,10 +60,8 @@ export function listDueItems(catalog: VaccineCatalog, records: DueRecords): DueI
   for (const record of listCurrentDewormings(records.dewormings)) {
     if (record.next_on) items.push({ recordType: 'dewormings', record, dueOn: record.next_on })
   }
-  for (const record of records.visits) {
-    if (record.next_on && !record.is_checkup_completed) {
-      items.push({ recordType: 'visits', record, dueOn: record.next_on })
-    }
+  for (const record of listOpenCheckups(records.visits)) {
+    items.push({ recordType: 'visits', record, dueOn: record.next_on })
   }
   return items
     .filter((item) => !item.record.is_dismissed)

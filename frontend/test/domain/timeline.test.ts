@@ -47,7 +47,11 @@ it.each<[string, Partial<Treatment>, string[]]>([
   ['an open-ended treatment up to today', {}, ['2026-11-01', '2026-12-01', '2027-01-01']],
   ['a finished treatment up to its end', { end: '2026-12-01' }, ['2026-11-01', '2026-12-01']],
   ['a stopped treatment up to the stop', { stopped_at: '2026-11-30T15:00:00Z' }, ['2026-11-01']],
-  ['a backdated treatment since it was saved', { created_at: `${TODAY}T15:00:00Z` }, ['2027-01-01']],
+  [
+    'a backdated treatment since it was saved',
+    { created_at: `${TODAY}T15:00:00Z` },
+    ['2027-01-01']
+  ],
   ['a treatment that has not started', { start: '2027-01-20' }, []]
 ])('lists the dose months of %s', (_description, fields, expected) => {
   const treatment = buildTreatment({ start: '2026-11-28', ...fields })

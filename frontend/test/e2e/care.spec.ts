@@ -24,7 +24,7 @@ test('a deworming, a weight, a visit and a meal reach the server and set their r
   await clickButton('Log weight')
   await fillField('Weight', ' 12,4 Kg')
   await clickButton('Body condition')
-  await choose('5 of 9')
+  await choose('5 Ideal')
   await clickButton('Save weight')
 
   await openTab('Visits')
@@ -58,7 +58,10 @@ test('a deworming, a weight, a visit and a meal reach the server and set their r
     .toEqual(['2027-01-28T09:00:00-05:00', '2027-04-14T09:00:00-05:00'].map(Date.parse))
 })
 
-test('touching and dragging on the weight chart reads its points', async ({ server, openPhone }) => {
+test('touching and dragging on the weight chart reads its points', async ({
+  server,
+  openPhone
+}) => {
   const household = await server.createHousehold()
   const pet = await household.createRecord('pets')
   for (const [on, kg] of [

@@ -150,7 +150,7 @@ test('weight questions, offline', async ({ server, openPhone, capture, t }) => {
   await page.getByRole('textbox').fill('38,5')
   await click(page, t('records:types.weights.save'))
   await expect(page.getByRole('slider')).toBeVisible()
-  await capture(page, 'weights_one_point_offline', { isFullHeight: true })
+  await capture(page, 'weights_one_point_offline')
 })
 
 test('1,000 weights, as a viewer', async ({ server, openPhone, capture, t }) => {

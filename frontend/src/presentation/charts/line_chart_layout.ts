@@ -55,11 +55,9 @@ export function createLineChartLayout(
 
   const tickCount = Math.max(MINIMUM_TIME_TICK_COUNT, Math.floor(plotWidth / TIME_LABEL_WIDTH))
   const { unit, dates } = listTimeTicks(from, to, tickCount)
-  const isSingleYear = from.slice(0, 4) === to.slice(0, 4)
   const formatTick = (date: CalendarDate): string => {
-    if (unit === 'year') return date.slice(0, 4)
     if (unit === 'day') return formatDate(date, 'shortDayMonth')
-    return formatDate(date, isSingleYear ? 'shortMonth' : 'shortMonthYear')
+    return date.endsWith('-01-01') ? date.slice(0, 4) : formatDate(date, 'shortMonth')
   }
 
   return {

@@ -16,7 +16,7 @@ export interface EntryText {
   title: string
   /** Short facts for the row. */
   details: string[]
-  /** Long or secondary text, which is searched but not shown in the row. */
+  /** Long or secondary text, which the row shows only where a search matched it. */
   hiddenDetails: string[]
 }
 

@@ -36,7 +36,7 @@ export function AgendaItemRow({
     case 'due':
       return <DueItemRow item={item.item} />
     case 'dose':
-      return <DoseRow entry={item.entry} heading="medicine_and_pet" />
+      return <DoseRow entry={item.entry} showsDate />
     case 'logged':
       return <LoggedEventRow entry={item.entry} />
     case 'heading':

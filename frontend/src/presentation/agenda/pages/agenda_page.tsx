@@ -39,7 +39,8 @@ export function AgendaPage(): ReactNode {
   const filter = isPetAvailable ? chosenFilter : { ...chosenFilter, petId: null }
   const isFiltered = filter.petId !== null || filter.category !== null
   const { events, ...loadState } = useAgendaEvents(selectedDate, filter)
-  const hasItems = !loadState.isLoading && !loadState.error && (events.length > 0 || isFiltered)
+  const isLoaded = !loadState.isLoading && !loadState.error
+  const isEmpty = isLoaded && events.length === 0 && (!hasPets || (!isFiltered && !chosenDate))
 
   return (
     <Page
@@ -52,7 +53,7 @@ export function AgendaPage(): ReactNode {
       }
     >
       <PageList
-        items={hasItems ? listAgendaItems(events, selectedDate, today) : []}
+        items={isLoaded && !isEmpty ? listAgendaItems(events, selectedDate, today) : []}
         renderItem={(item) => (
           <AgendaItemRow
             item={item}
@@ -71,7 +72,7 @@ export function AgendaPage(): ReactNode {
               onSelect={(date) => setChosenDate(date === today ? null : date)}
               events={events}
             />
-            {hasPets && <AgendaFilters pets={pets} filter={filter} onChange={setFilter} />}
+            {!isEmpty && <AgendaFilters pets={pets} filter={filter} onChange={setFilter} />}
           </>
         }
         footer={<DoseHorizonNote date={selectedDate} />}

@@ -19,14 +19,12 @@ const DEWORMING_TYPES: DewormingType[] = ['internal', 'external', 'both']
 const INTERNAL_INTERVALS: DateInterval[] = [
   { count: 2, unit: 'week' },
   { count: 1, unit: 'month' },
-  { count: 3, unit: 'month' },
-  { count: 6, unit: 'month' }
+  { count: 3, unit: 'month' }
 ]
 const EXTERNAL_INTERVALS: DateInterval[] = [
   { count: 1, unit: 'month' },
   { count: 5, unit: 'week' },
-  { count: 12, unit: 'week' },
-  { count: 6, unit: 'month' }
+  { count: 12, unit: 'week' }
 ]
 
 interface DewormingFieldsProps {

@@ -21,7 +21,7 @@ export function DewormingsTab({ pet }: RecordTabProps): ReactNode {
     const currentRows = listCurrentDewormings(dewormings.rows)
     const rows = sortByDate(dewormings.rows, (row) => row.given_on).reverse()
     return {
-      current: rows.filter((row) => currentRows.includes(row)),
+      current: sortByDate(currentRows, (row) => row.next_on ?? row.given_on),
       history: rows.filter((row) => !currentRows.includes(row))
     }
   }, [dewormings.rows])

@@ -65,7 +65,7 @@ export function PetTimeline({ pet }: PetTimelineProps): ReactNode {
         // A different search or filter starts again at the top of the list.
         key={`${recordType}/${deferredQuery}`}
         items={isLoaded ? items : []}
-        renderItem={(item) => <TimelineItemRow pet={pet} item={item} />}
+        renderItem={(item) => <TimelineItemRow pet={pet} item={item} query={deferredQuery} />}
         getKey={(item) => item.key}
         getItemType={(item) => item.kind}
         onRefresh={syncNow}

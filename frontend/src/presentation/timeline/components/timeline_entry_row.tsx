@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 
 import type { Pet } from '@/domain/records'
+import { findExcerpt } from '@/domain/search_excerpt'
 import type { TimelineEntry } from '@/domain/timeline'
 import { useFormatters } from '@/i18n/use_formatters'
 
@@ -13,13 +14,16 @@ import { useEntryText } from '../use_entry_text'
 interface TimelineEntryRowProps {
   pet: Pet
   entry: TimelineEntry
+  query: string
 }
 
-export function TimelineEntryRow({ pet, entry }: TimelineEntryRowProps): ReactNode {
+export function TimelineEntryRow({ pet, entry, query }: TimelineEntryRowProps): ReactNode {
   const { formatDate } = useFormatters()
   const navigation = useAppNavigation()
-  const { typeName, title, details } = useEntryText()(entry, pet.species)
+  const { typeName, title, details, hiddenDetails } = useEntryText()(entry, pet.species)
   const lines = [`${typeName} · ${formatDate(entry.date)}`, details.join(' · ')]
+  const visibleText = [title, ...lines].join(' ')
+  lines.push(findExcerpt(hiddenDetails.join('\n'), visibleText, query))
 
   if (entry.recordType !== 'stamps') {
     const { recordType, record } = entry

@@ -15,14 +15,15 @@ import { TimelineEntryRow } from './timeline_entry_row'
 interface TimelineItemRowProps {
   pet: Pet
   item: TimelineItem
+  query: string
 }
 
-export function TimelineItemRow({ pet, item }: TimelineItemRowProps): ReactNode {
+export function TimelineItemRow({ pet, item, query }: TimelineItemRowProps): ReactNode {
   const { t } = useTranslation('timeline')
   const { formatDate, formatList } = useFormatters()
   const navigation = useAppNavigation()
 
-  if (item.kind === 'record') return <TimelineEntryRow pet={pet} entry={item.entry} />
+  if (item.kind === 'record') return <TimelineEntryRow pet={pet} entry={item.entry} query={query} />
   if (item.kind === 'month') {
     return <SectionHeader title={capitalizeText(formatDate(item.monthStart, 'monthYear'))} />
   }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { BODY_CONDITION_SCORES, type BodyConditionScore } from '@/domain/body_condition'
 import type { Species } from '@/domain/records'
+import { capitalizeText } from '@/i18n/formatters'
 import { BAR_MAXIMUM_FONT_SCALE, radius } from '@/theme/tokens'
 
 import { AppText } from '../../components/app_text'
@@ -38,17 +39,17 @@ export function BodyConditionSheet({
       <Note text={t(isDogOrCat ? 'condition.instructions' : 'condition.otherSpecies')} />
       <View role="radiogroup">
         {BODY_CONDITION_SCORES.map((score) => {
-          const { summary, description } = getScoreText(score)
+          const { name, description } = getScoreText(score)
           const { color, backgroundColor } = getScoreColors(score, species, score === value)
           return (
             <MenuRow
               key={score}
               role="radio"
               isChecked={score === value}
-              title={summary}
+              title={capitalizeText(name)}
               subtitle={description}
               leading={
-                <View aria-hidden style={[styles.tile, { backgroundColor }]}>
+                <View style={[styles.tile, { backgroundColor }]}>
                   <AppText
                     variant="section"
                     color={color}
