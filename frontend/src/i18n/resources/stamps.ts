@@ -8,7 +8,7 @@ export const stamps = defineTranslations({
       next: 'Para el próximo: {{hint}}',
       claimNext: 'Reclama un hito.',
       complete: '¡Álbum lleno! Quedó al pelo.',
-      openBook: 'Abrir el libro',
+      openBook: 'Ver libro',
       decorate: 'Decorar'
     },
     slot: {

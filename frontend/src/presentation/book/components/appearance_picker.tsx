@@ -8,7 +8,7 @@ import type { Pet } from '@/domain/records'
 import { useLanguage } from '@/i18n/use_formatters'
 import { useCatalog, useRecordWriter } from '@/sync/hooks/use_account'
 import { useHousehold } from '@/sync/hooks/use_household'
-import { spacing } from '@/theme/tokens'
+import { colors, spacing } from '@/theme/tokens'
 
 import { Button } from '../../components/button'
 import { Note } from '../../components/note'
@@ -72,7 +72,11 @@ export function AppearancePicker({ pet }: AppearancePickerProps): ReactNode {
     <Page
       title={t('appearance.title')}
       leading="close"
-      subheader={<AppearancePreview pet={pet} appearance={preview} />}
+      subheader={
+        <View style={styles.preview}>
+          <AppearancePreview pet={pet} appearance={preview} />
+        </View>
+      }
       footer={
         <Button
           icon={isLocked ? Sparkles : undefined}
@@ -116,5 +120,10 @@ export function AppearancePicker({ pet }: AppearancePickerProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  preview: {
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.primaryTint
+  },
   options: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm, columnGap: '3.4%' }
 })

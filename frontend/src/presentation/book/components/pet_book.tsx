@@ -30,7 +30,7 @@ import { WeightLeaf } from './weight_leaf'
 const RESERVED_HEIGHT = 214
 const RESERVED_WIDTH = 40
 const LIST_ROW_HEIGHT = 76
-const STAMP_CAPTION_HEIGHT = 60
+const STAMP_CAPTION_HEIGHT = 76
 
 interface PetBookProps {
   pet: Pet

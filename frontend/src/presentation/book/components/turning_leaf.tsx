@@ -21,7 +21,7 @@ export function TurningLeaf({ index, position, isCurrent, children }: TurningLea
     return {
       opacity: interpolate(turn, [0.85, 1], [1, 0], 'clamp'),
       transform: [
-        { perspective: 1800 },
+        { perspective: 2800 },
         { rotateY: `${interpolate(turn, [0, 1], [0, -100], 'clamp')}deg` }
       ]
     }

@@ -54,10 +54,10 @@ export function CelebrationToast({ stamp, otherCount }: CelebrationToastProps): 
         <StampArtwork definition={definition} size={STAMP_SIZE} />
       </StampImprint>
       <View style={styles.texts}>
-        <AppText variant="small" numberOfLines={1} maxFontSizeMultiplier={BAR_MAXIMUM_FONT_SCALE}>
+        <AppText variant="small" numberOfLines={2} maxFontSizeMultiplier={BAR_MAXIMUM_FONT_SCALE}>
           {heading}
         </AppText>
-        <AppText variant="label" numberOfLines={2} maxFontSizeMultiplier={BAR_MAXIMUM_FONT_SCALE}>
+        <AppText variant="label" numberOfLines={3} maxFontSizeMultiplier={BAR_MAXIMUM_FONT_SCALE}>
           {definition.title[language]}
         </AppText>
       </View>

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 
 import type { StampSlot } from '@/domain/stamp_album'
+import { spacing } from '@/theme/tokens'
 
+import { AppText } from '../../components/app_text'
 import { Button } from '../../components/button'
-import { RECORD_ICONS } from '../../components/record_icons'
-import { RecordRow } from '../../components/record_row'
+import { Card } from '../../components/card'
 import { SyncBadge } from '../../sync/components/sync_badge'
 import { useSlotText } from '../use_slot_text'
 import { SlotArtwork } from './slot_artwork'
@@ -20,26 +22,37 @@ export function MilestoneRow({ slot, canClaim, onPress }: MilestoneRowProps): Re
   const { t } = useTranslation('stamps')
   const { title, status } = useSlotText(slot)
   const { stamp } = slot
-  const claimButton = canClaim && !stamp && (
-    <Button
-      size="small"
-      variant="outline"
-      label={t('claim.action')}
-      accessibilityLabel={t('claim.actionFor', { title })}
-      onPress={onPress}
-    />
-  )
+  const isClaimable = canClaim && !stamp
 
   return (
-    <RecordRow
-      tone="stamp"
-      icon={RECORD_ICONS.stamp}
-      leading={<SlotArtwork slot={slot} size={52} />}
-      title={title}
-      lines={claimButton ? [] : [status]}
-      badge={stamp && <SyncBadge recordId={stamp.id} />}
-      trailing={claimButton || undefined}
-      onPress={claimButton ? undefined : onPress}
-    />
+    <Card style={styles.row} onPress={isClaimable ? undefined : onPress}>
+      <SlotArtwork slot={slot} size={56} />
+      <View style={styles.texts}>
+        <AppText variant="bodyMedium">{title}</AppText>
+        {!isClaimable && <AppText variant="caption">{status}</AppText>}
+        {stamp && <SyncBadge recordId={stamp.id} />}
+      </View>
+      {isClaimable && (
+        <Button
+          size="small"
+          variant="outline"
+          label={t('claim.action')}
+          accessibilityLabel={t('claim.actionFor', { title })}
+          onPress={onPress}
+        />
+      )}
+    </Card>
   )
 }
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    padding: spacing.sm
+  },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 96 }
+})
