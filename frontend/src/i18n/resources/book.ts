@@ -87,7 +87,7 @@ export const book = defineTranslations({
       born: '{{name}} was born on {{date}}, and the world got a little better.',
       bornAround: '{{name}} was born around {{date}}, and the world got a little better.',
       bornUnknown: 'Nobody knows when {{name}} was born, but the timing was perfect.',
-      home: '{{household}} was taken over without a word.',
+      home: 'Then came the cheerful takeover of {{household}}.',
       rescued: 'A rescue changed everything, and {{household}} became home.',
       family_one: 'Favourite person: {{names}}.',
       family_other: 'The crew: {{names}}.',

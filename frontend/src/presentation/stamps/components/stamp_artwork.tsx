@@ -26,7 +26,8 @@ export function StampArtwork({ definition, size, date }: StampArtworkProps): Rea
   const clipId = useId()
   const { outline, panel, ribbons = '' } = STAMP_FRAMES[definition.frame]
   const palette = stampPalettes[definition.palette]
-  const dateText = date && size >= MINIMUM_DATED_SIZE && formatDate(date, 'shortMonthYear')
+  const dateText =
+    date && size >= MINIMUM_DATED_SIZE && `${formatDate(date, 'shortMonth')} ${date.slice(0, 4)}`
   const unit = size / 100
 
   return (
@@ -51,7 +52,7 @@ export function StampArtwork({ definition, size, date }: StampArtworkProps): Rea
             />
           </G>
           <Path d={panel} fill="none" stroke={stampColors.edge} strokeWidth={1.6} />
-          {!!dateText && <Rect x={-24} y={22} width={48} height={16} rx={8} fill={palette.label} />}
+          {!!dateText && <Rect x={-30} y={22} width={60} height={16} rx={8} fill={palette.label} />}
         </G>
       </Svg>
       <StampMotif
