@@ -1,0 +1,290 @@
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native'
+
+import type { MemoryServer } from '../../dev/memory_server/memory_server'
+import { addInvite } from '../../dev/memory_server/routes/household_routes'
+import { renderApp } from '../support/render_app'
+import { buildHousehold, buildMembership, buildPet, SAMPLE_USER_ID } from '../support/row_builders'
+
+type AppOptions = NonNullable<Parameters<typeof renderApp>[0]>
+
+const TOKEN = '0123456789abcdef0123456789abcdef'
+const INVITE_URL = `https://api.alpelo.example/invite/${TOKEN}`
+
+const marta = buildMembership({ user_id: 'marta', display_name: 'Marta', role: 'recorder' })
+const farm = buildHousehold({ id: 'farm', name: 'La Finca', owner_id: 'julian' })
+const farmRows = {
+  households: [farm],
+  memberships: [buildMembership({ household_id: 'farm', user_id: 'julian', display_name: 'Julián' })]
+}
+const invitedToFarm: AppOptions = {
+  rows: farmRows,
+  prepare: ({ server }) => addInvite(server, { household_id: 'farm', created_by: 'julian' }, TOKEN)
+}
+
+async function openApp(options: AppOptions = {}) {
+  const app = await renderApp(options)
+  const press = async (name: string | RegExp, role = 'button') =>
+    app.user.press(await screen.findByRole(role, { name }))
+  const confirm = async (name: string) =>
+    app.user.press(within(await findDialog()).getByRole('button', { name }))
+  return { ...app, press, confirm }
+}
+
+function findDialog() {
+  return waitFor(() => screen.UNSAFE_getAllByProps({ role: 'alertdialog' })[0]!)
+}
+
+async function openHouseholdTab(options?: AppOptions) {
+  const app = await openApp(options)
+  await app.press('Household', 'tab')
+  return app
+}
+
+async function openSettings(options?: AppOptions) {
+  const app = await openHouseholdTab(options)
+  await app.press('Household settings')
+  return app
+}
+
+function getOwnMembership(server: MemoryServer) {
+  return server.records.listRows('memberships').find((row) => row.user_id === SAMPLE_USER_ID)!
+}
+
+function findSwitcher(name: string) {
+  return screen.findByRole('button', { name: `${name}, switch household` })
+}
+
+describe('household set-up', () => {
+  it('retries a failed creation with the same id', async () => {
+    const { press, server } = await openApp({ household: null })
+    const failure = { code: 'server_error', message: 'Try again.' }
+    const allowRequests = server.refuseRequests('post', '/households', 500, failure)
+    await press('Create a household')
+    fireEvent.changeText(await screen.findByLabelText('Household name'), ' Casa Gómez ')
+    await press('Create household')
+    await screen.findByText('Try again.')
+
+    allowRequests()
+    await press('Create household')
+
+    await findSwitcher('Casa Gómez')
+    const expected = {
+      id: server.records.listRows('households')[0]!.id,
+      name: 'Casa Gómez',
+      country: 'CO',
+      time_zone: 'America/Bogota'
+    }
+    expect(server.listRequestBodies('post', '/households')).toEqual([expected, expected])
+  })
+
+  it('says when pasted text has no link', async () => {
+    const { press, t } = await openApp({ household: null })
+    await press('Join a household')
+    fireEvent.changeText(await screen.findByLabelText('Invitation link'), INVITE_URL.slice(0, -4))
+    await press('Continue')
+
+    expect(await screen.findByText(t('household:join.noLink'))).toBeOnTheScreen()
+  })
+
+  it('joins by QR code, after refusing another code', async () => {
+    const { press, t } = await openApp({ ...invitedToFarm, household: null })
+    await press('Join a household')
+    await press('Scan the QR code')
+    fireEvent.changeText(await screen.findByTestId('qr-scanner-input'), 'https://example.com/menu')
+    await screen.findByText(t('household:scanner.notAnInvite'))
+
+    fireEvent.changeText(screen.getByTestId('qr-scanner-input'), INVITE_URL)
+    await press('Join')
+
+    expect(await findSwitcher('La Finca')).toBeOnTheScreen()
+  })
+})
+
+describe('an invite link', () => {
+  it('opens the joined household for someone who already has one', async () => {
+    const { press } = await openApp({ ...invitedToFarm, initialUrl: INVITE_URL })
+    await press('Join')
+
+    expect(await findSwitcher('La Finca')).toBeOnTheScreen()
+  })
+
+  it.each([
+    [410, 'invite_expired', 'Invitation expired'],
+    [403, 'plan_limit_reached', 'No room left']
+  ])('shows %s %s when it arrives only on accepting', async (status, code, title) => {
+    const { press, server } = await openApp({ ...invitedToFarm, initialUrl: INVITE_URL })
+    await screen.findByText('La Finca')
+    for (const path of ['/invites/accept', '/invites/preview']) {
+      server.refuseRequests('post', path, status, { code, message: 'Refused.' })
+    }
+    await press('Join')
+
+    expect(await screen.findByText(title)).toBeOnTheScreen()
+  })
+
+  it('is forgotten once its page is closed', async () => {
+    const { press, device } = await openApp({ ...invitedToFarm, initialUrl: INVITE_URL })
+    await screen.findByText('La Finca')
+    await press('Close')
+
+    await waitFor(async () => expect(await device.storage.getItem('v1/preferences')).not.toMatch(TOKEN))
+  })
+})
+
+describe('an owner', () => {
+  it('invites a sitter through the end of the chosen day', async () => {
+    const { press, server } = await openHouseholdTab()
+    await press(/^Invite someone/)
+    await press(/^Access until/)
+    fireEvent.changeText(screen.getByTestId('date-time-picker-input'), '2027-01-31')
+    fireEvent.press(screen.getByTestId('date-time-picker-confirm'))
+    await press('Create invitation')
+
+    await screen.findByText('Until January 31')
+    expect(server.listRequestBodies('post', '/invites')).toMatchObject([
+      { role: 'recorder', membership_ends_at: '2027-02-01T04:59:59.000Z' }
+    ])
+  })
+
+  it('is offered an upgrade when the household is full', async () => {
+    const { press } = await openHouseholdTab({ rows: { memberships: [marta] } })
+    await press(/^Invite someone/)
+
+    expect(await screen.findByText(/The Free plan allows 2 people/)).toBeOnTheScreen()
+  })
+
+  it('cancels a pending invite', async () => {
+    const { press, confirm } = await openHouseholdTab({
+      prepare: ({ server }) => addInvite(server, { invitee_name: 'Abuela' })
+    })
+    await press(/^Abuela/)
+    await press('Cancel invitation')
+    await confirm('Cancel invitation')
+
+    await screen.findByText('People')
+    await waitFor(() => expect(screen.queryByText('Abuela')).toBeNull())
+  })
+
+  it('changes a role without touching the end date', async () => {
+    const sitter = { ...marta, ends_at: '2027-02-01T12:00:00Z' }
+    const { press, server } = await openHouseholdTab({ rows: { memberships: [sitter] } })
+    await press(/^Marta/)
+    await press('Viewer', 'radio')
+    await press('Save')
+
+    await screen.findByText('Viewer · Until February 1')
+    expect(server.listRequestBodies('patch', '/memberships/{id}')).toEqual([{ role: 'viewer' }])
+  })
+
+  it('renames the household offline', async () => {
+    const { press, goOffline } = await openSettings()
+    goOffline()
+    await press('Edit name and country')
+    fireEvent.changeText(await screen.findByLabelText('Household name'), 'Casa Nueva')
+    await press('Save')
+
+    expect(await screen.findByText('Pending sync')).toBeOnTheScreen()
+    expect(screen.getByText('Casa Nueva')).toBeOnTheScreen()
+  })
+
+  it('transfers the household', async () => {
+    const { press, confirm, server } = await openSettings({ rows: { memberships: [marta] } })
+    await press(/^Transfer household/)
+    await press('Marta', 'radio')
+    await press('Continue')
+    await confirm('Transfer')
+
+    await screen.findByText('Marta is now the primary owner')
+    expect(server.records.listRows('households')).toMatchObject([{ owner_id: 'marta' }])
+  })
+
+  it('deletes the household only after typing the word', async () => {
+    const { press, server } = await openSettings()
+    await press(/^Delete household/)
+    await press('Delete for good')
+    await screen.findByText('Type the word DELETE first.')
+
+    fireEvent.changeText(screen.getByLabelText('Type DELETE to confirm'), 'delete ')
+    await press('Delete for good')
+
+    await screen.findByText('Start with your household')
+    expect(server.listRequestBodies('delete', '/households/{id}')).toHaveLength(1)
+  })
+
+  it('is told the ownership limit before the form for another household', async () => {
+    const { press } = await openApp()
+    await press(/switch household$/)
+    await press('Create another household')
+
+    expect(await screen.findByText(/^You already own one household/)).toBeOnTheScreen()
+  })
+})
+
+describe('a member', () => {
+  it('can neither invite nor edit people', async () => {
+    await openHouseholdTab({ role: 'recorder' })
+
+    await screen.findByText('Andrés')
+    expect(screen.queryByRole('button', { name: /Invite someone|Andrés/ })).toBeNull()
+  })
+
+  it('keeps the chosen household after a restart', async () => {
+    const ownRow = buildMembership({ household_id: 'farm', joined_at: '2026-01-01T00:00:00Z' })
+    const rows = { ...farmRows, memberships: [...farmRows.memberships, ownRow] }
+    const { press, restart } = await openApp({ rows })
+    await press(/switch household$/)
+    await press(/^La Finca/, 'radio')
+
+    await restart()
+
+    expect(await findSwitcher('La Finca')).toBeOnTheScreen()
+  })
+
+  it('leaves after a warning about unsent edits, which are then discarded', async () => {
+    const { press, confirm, server } = await openSettings({ rows: { memberships: [marta] } })
+    server.records.updateRow('households', marta.household_id, { owner_id: 'marta' })
+    server.refuseRequests('patch', '/households/{id}', 503, { code: 'down', message: 'Down.' })
+    await press('Edit name and country')
+    fireEvent.changeText(await screen.findByLabelText('Household name'), 'Casa Nueva')
+    await press('Save')
+    await press('Leave household')
+    await screen.findByText(/You have one unsent change/)
+
+    await confirm('Leave')
+
+    await screen.findByText('You left Casa Nueva')
+    expect(screen.queryByText(/was not sent|no longer have access/)).toBeNull()
+  })
+
+  it('is told of a removal that happened while the phone was offline', async () => {
+    const { server, restart, goOffline, goOnline } = await openApp({ role: 'viewer' })
+    await findSwitcher('Familia Rojas')
+    goOffline()
+    await restart()
+    const deleted_at = new Date().toISOString()
+    server.records.updateRow('memberships', getOwnMembership(server).id, { deleted_at })
+
+    goOnline()
+
+    expect(await screen.findByText('You no longer have access to Familia Rojas')).toBeOnTheScreen()
+  })
+
+  it('loses the records at their end date without a connection', async () => {
+    const { restart, goOffline } = await openApp({
+      role: 'recorder',
+      rows: { pets: [buildPet()] },
+      prepare: ({ server }) =>
+        server.records.updateRow('memberships', getOwnMembership(server).id, {
+          ends_at: '2027-01-15T04:59:59Z'
+        })
+    })
+    await screen.findByText('Toby')
+    goOffline()
+
+    jest.setSystemTime(new Date('2027-01-15T05:00:00Z'))
+    await restart()
+
+    await screen.findByText(/Your access reached its end date/)
+    expect(screen.queryByText('Toby')).toBeNull()
+  })
+})
