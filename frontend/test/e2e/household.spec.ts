@@ -23,7 +23,8 @@ async function signUp(page: Page, server: TestServer, t: TFunction<AllNamespaces
 
 function listStorageKeys({ page }: Phone, householdId: string): Promise<string[]> {
   return page.evaluate(
-    async (id) => (await window.previewDevice.storage.getAllKeys()).filter((key) => key.includes(id)),
+    async (id) =>
+      (await window.previewDevice.storage.getAllKeys()).filter((key) => key.includes(id)),
     householdId
   )
 }

@@ -14,7 +14,16 @@ const marta = buildMembership({ user_id: 'marta', display_name: 'Marta', role: '
 const farm = buildHousehold({ id: 'farm', name: 'La Finca', owner_id: 'julian' })
 const farmRows = {
   households: [farm],
-  memberships: [buildMembership({ household_id: 'farm', user_id: 'julian', display_name: 'Julián' })]
+  memberships: [
+    buildMembership({ household_id: 'farm', user_id: 'julian', display_name: 'Julián' })
+  ]
+}
+const ownFarmMembership = buildMembership({
+  household_id: 'farm',
+  joined_at: '2026-01-01T00:00:00Z'
+})
+const memberOfFarm: AppOptions = {
+  rows: { ...farmRows, memberships: [...farmRows.memberships, ownFarmMembership] }
 }
 const invitedToFarm: AppOptions = {
   rows: farmRows,
@@ -48,6 +57,11 @@ async function openSettings(options?: AppOptions) {
 
 function getOwnMembership(server: MemoryServer) {
   return server.records.listRows('memberships').find((row) => row.user_id === SAMPLE_USER_ID)!
+}
+
+function removeOwnMembership(server: MemoryServer) {
+  const deleted_at = new Date().toISOString()
+  server.records.updateRow('memberships', getOwnMembership(server).id, { deleted_at })
 }
 
 function findSwitcher(name: string) {
@@ -127,7 +141,9 @@ describe('an invite link', () => {
     await screen.findByText('La Finca')
     await press('Close')
 
-    await waitFor(async () => expect(await device.storage.getItem('v1/preferences')).not.toMatch(TOKEN))
+    await waitFor(async () =>
+      expect(await device.storage.getItem('v1/preferences')).not.toMatch(TOKEN)
+    )
   })
 })
 
@@ -163,6 +179,14 @@ describe('an owner', () => {
 
     await screen.findByText('People')
     await waitFor(() => expect(screen.queryByText('Abuela')).toBeNull())
+  })
+
+  it('is told before filling in an invite that it needs a connection', async () => {
+    const { press, goOffline } = await openHouseholdTab()
+    goOffline()
+    await press(/^Invite someone/)
+
+    expect(await screen.findByText('You need a connection to make this change.')).toBeOnTheScreen()
   })
 
   it('changes a role without touching the end date', async () => {
@@ -229,9 +253,7 @@ describe('a member', () => {
   })
 
   it('keeps the chosen household after a restart', async () => {
-    const ownRow = buildMembership({ household_id: 'farm', joined_at: '2026-01-01T00:00:00Z' })
-    const rows = { ...farmRows, memberships: [...farmRows.memberships, ownRow] }
-    const { press, restart } = await openApp({ rows })
+    const { press, restart } = await openApp(memberOfFarm)
     await press(/switch household$/)
     await press(/^La Finca/, 'radio')
 
@@ -261,12 +283,36 @@ describe('a member', () => {
     await findSwitcher('Familia Rojas')
     goOffline()
     await restart()
-    const deleted_at = new Date().toISOString()
-    server.records.updateRow('memberships', getOwnMembership(server).id, { deleted_at })
+    removeOwnMembership(server)
 
     goOnline()
 
     expect(await screen.findByText('You no longer have access to Familia Rojas')).toBeOnTheScreen()
+  })
+
+  it('goes from an open form to their other household after a removal', async () => {
+    const { press, confirm, server, t } = await openHouseholdTab(memberOfFarm)
+    await press(/^Invite someone/)
+    await press('Viewer', 'radio')
+
+    removeOwnMembership(server)
+    await confirm(t('common:actions.ok'))
+
+    expect(await findSwitcher('La Finca')).toBeOnTheScreen()
+  })
+
+  it('can still review unsent edits after losing their only household', async () => {
+    const { press, confirm, server, t } = await openSettings()
+    server.refuseRequests('patch', '/households/{id}', 404, { code: 'not_found', message: 'Gone.' })
+    await press('Edit name and country')
+    fireEvent.changeText(await screen.findByLabelText('Household name'), 'Casa Nueva')
+    await press('Save')
+
+    removeOwnMembership(server)
+    await confirm(t('common:actions.ok'))
+    await press('Review')
+
+    expect(await screen.findByText(/Casa Nueva/)).toBeOnTheScreen()
   })
 
   it('loses the records at their end date without a connection', async () => {

@@ -52,7 +52,11 @@ test('the Household tab of an owner', async ({ server, openPhone, capture, t }) 
 
   await phone.goOffline()
   await expect(page.getByText(t('household:invites.offline'))).toBeVisible()
-  await capture(page, 'tab_offline')
+  await capture(page, 'tab_offline', { isFullHeight: true })
+
+  await page.getByText(t('household:members.invite')).click()
+  await expect(page.getByText(t('household:onlineOnly'))).toBeVisible()
+  await capture(page, 'invite_form_offline')
 })
 
 test('members and settings, with long names', async ({ server, openPhone, capture, t }) => {

@@ -6,6 +6,7 @@ export const household = defineTranslations({
   es: {
     ...householdInvites.es,
     ...householdMembers.es,
+    onlineOnly: 'Necesitas conexión para hacer este cambio.',
     setup: {
       greeting: 'Hola, {{name}}',
       account: 'Tu cuenta',
@@ -44,7 +45,7 @@ export const household = defineTranslations({
     menu: {
       title: 'Este hogar',
       clinics: 'Clínicas',
-      emergencyClinic: 'Urgencias: {{name}}',
+      emergencyClinic: 'Para urgencias: {{name}}',
       noEmergencyClinic: 'Sin clínica de urgencias',
       plan: 'Plan'
     },
@@ -104,6 +105,7 @@ export const household = defineTranslations({
   en: {
     ...householdInvites.en,
     ...householdMembers.en,
+    onlineOnly: 'You need a connection to make this change.',
     setup: {
       greeting: 'Hi, {{name}}',
       account: 'Your account',
@@ -142,7 +144,7 @@ export const household = defineTranslations({
     menu: {
       title: 'This household',
       clinics: 'Clinics',
-      emergencyClinic: 'Emergencies: {{name}}',
+      emergencyClinic: 'For emergencies: {{name}}',
       noEmergencyClinic: 'No emergency clinic',
       plan: 'Plan'
     },

@@ -57,7 +57,7 @@ export const householdInvites = defineTranslations({
     },
     accept: {
       signInFirst: 'Inicia sesión para aceptar tu invitación.',
-      invitedBy: '{{name}} te invitó a ayudar a cuidar a sus mascotas.',
+      invitedBy: '{{name}} te invitó a cuidar a sus mascotas.',
       visibleName: 'El hogar te verá como {{name}}. Tu correo no se comparte.',
       join: 'Unirme',
       joined: 'Ya haces parte de {{name}}',
@@ -68,7 +68,7 @@ export const householdInvites = defineTranslations({
       invite_expired: 'Invitación vencida',
       invite_used: 'Invitación ya usada',
       invite_cancelled: 'Invitación cancelada',
-      already_member: 'Ya estás en este hogar',
+      already_member: 'No necesitas esta invitación',
       plan_limit_reached: 'No quedan cupos'
     }
   },
@@ -138,7 +138,7 @@ export const householdInvites = defineTranslations({
       invite_expired: 'Invitation expired',
       invite_used: 'Invitation already used',
       invite_cancelled: 'Invitation cancelled',
-      already_member: 'You are already in this household',
+      already_member: 'You do not need this invitation',
       plan_limit_reached: 'No room left'
     }
   }

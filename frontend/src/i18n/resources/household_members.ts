@@ -20,7 +20,7 @@ export const householdMembers = defineTranslations({
     members: {
       title: 'Personas',
       self: '{{name}} (tú)',
-      primaryOwner: 'Propietario titular',
+      primaryOwner: 'Titular del hogar',
       aboutRoles: 'Ver roles',
       rolesTitle: 'Qué puede hacer cada rol',
       primaryOwnerNote:

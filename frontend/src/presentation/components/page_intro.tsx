@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { colors, spacing } from '@/theme/tokens'
@@ -8,14 +8,17 @@ import { Illustration, type IllustrationName } from './illustrations/illustratio
 
 interface PageIntroProps {
   illustration?: IllustrationName
+  /** Shown in place of an illustration, such as an avatar. */
+  picture?: ReactNode
   title: string
   message: string
 }
 
-export function PageIntro({ illustration, title, message }: PageIntroProps): ReactElement {
+export function PageIntro({ illustration, picture, title, message }: PageIntroProps): ReactElement {
   return (
     <View style={styles.intro}>
       {illustration && <Illustration name={illustration} width={168} />}
+      {!!picture && <View style={styles.picture}>{picture}</View>}
       <AppText variant="title" role="heading" align="center">
         {title}
       </AppText>
@@ -27,5 +30,6 @@ export function PageIntro({ illustration, title, message }: PageIntroProps): Rea
 }
 
 const styles = StyleSheet.create({
-  intro: { gap: spacing.xs, padding: spacing.xs }
+  intro: { gap: spacing.xs, padding: spacing.xs },
+  picture: { alignItems: 'center', marginBottom: spacing.xs }
 })

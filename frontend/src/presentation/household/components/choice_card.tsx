@@ -8,6 +8,7 @@ import { colors, type ToneName } from '@/theme/tokens'
 import { AppText } from '../../components/app_text'
 import { Card } from '../../components/card'
 import { IconTile } from '../../components/icon_tile'
+import { useHasLargeText } from '../../components/use_scaled_width'
 
 interface ChoiceCardProps {
   icon: LucideIcon
@@ -24,9 +25,10 @@ export function ChoiceCard({
   description,
   onPress
 }: ChoiceCardProps): ReactNode {
+  const hasLargeText = useHasLargeText()
   return (
     <Card onPress={onPress} accessibilityLabel={title} style={styles.card}>
-      <IconTile icon={icon} tone={tone} size={52} />
+      {!hasLargeText && <IconTile icon={icon} tone={tone} size={52} />}
       <View style={styles.texts}>
         <AppText variant="button">{title}</AppText>
         <AppText variant="caption">{description}</AppText>

@@ -8,12 +8,16 @@ import { BAR_MAXIMUM_FONT_SCALE, colors, MINIMUM_TOUCH_SIZE, spacing } from '@/t
 
 import { AppText } from '../../components/app_text'
 import { Touchable } from '../../components/touchable'
+import { useScaledWidth } from '../../components/use_scaled_width'
 import { HouseholdsSheet } from './households_sheet'
+
+const MINIMUM_WIDTH_FOR_TITLE = 360
 
 export function HouseholdSwitcher(): ReactNode {
   const { t } = useTranslation('household')
   const { name } = useHousehold().household
   const [isSheetOpen, setIsSheetOpen] = useState(false)
+  const isNarrow = useScaledWidth() < MINIMUM_WIDTH_FOR_TITLE
 
   return (
     <>
@@ -23,7 +27,7 @@ export function HouseholdSwitcher(): ReactNode {
         style={styles.switcher}
       >
         <AppText
-          variant="title"
+          variant={isNarrow ? 'section' : 'title'}
           color={colors.onPrimary}
           numberOfLines={1}
           maxFontSizeMultiplier={BAR_MAXIMUM_FONT_SCALE}

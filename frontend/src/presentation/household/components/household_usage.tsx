@@ -42,6 +42,6 @@ export function HouseholdUsage(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  meters: { flexDirection: 'row', gap: spacing.lg, marginTop: -spacing.xs },
+  meters: { flexDirection: 'row', gap: spacing.lg },
   meter: { flex: 1, justifyContent: 'space-between', gap: 6 }
 })

@@ -33,17 +33,18 @@ export function MembershipNotices(): ReactNode {
     showSnackbar({ message: describeError(error) })
   }
 
-  function announceLoss(lost: MembershipSnapshot[]): void {
-    // Open screens would otherwise go on with the household that is selected next.
-    if (selectedId && lost.some(({ isSelected }) => isSelected)) navigation.popTo('Tabs')
+  async function announceLoss(lost: MembershipSnapshot[]): Promise<void> {
     const isExpiry = lost.every((snapshot) => hasEnded(snapshot, new Date()))
-    void confirm({
-      illustration: 'members',
+    await confirm({
+      illustration: 'locked',
       title: t('notices.lostTitle', { name: formatList(lost.map((item) => item.householdName)) }),
       message: `${t(isExpiry ? 'notices.ended' : 'notices.removed')} ${t('notices.erased')}`,
       confirmLabel: t('common:actions.ok'),
       cancelLabel: null
     })
+    // Open screens would otherwise go on with the household that is selected next. This comes
+    // last because the notice would replace a form's discard dialog.
+    if (selectedId && lost.some(({ isSelected }) => isSelected)) navigation.popTo('Tabs')
   }
 
   const announceChanges = useEffectEvent((current: MembershipSnapshot[], ids: string[]) => {
@@ -57,7 +58,7 @@ export function MembershipNotices(): ReactNode {
     }
     const exitingId = preferences.getValue(EXITING_HOUSEHOLD_ID)
     const unexpected = lost.filter(({ household_id }) => household_id !== exitingId)
-    if (unexpected.length > 0) announceLoss(unexpected)
+    if (unexpected.length > 0) void announceLoss(unexpected)
     if (unexpected.length < lost.length) {
       preferences.setValue(EXITING_HOUSEHOLD_ID, null).catch(showError)
     }

@@ -1,6 +1,7 @@
+import { useFocusEffect } from '@react-navigation/native'
 import Mail from 'lucide-react-native/icons/mail'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
-import type { ReactNode } from 'react'
+import { useCallback, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { isNetworkError } from '@/api/api_error'
@@ -22,6 +23,8 @@ export function PendingInvitesSection(): ReactNode {
   const navigation = useAppNavigation()
   const { formatDay } = useMembershipText()
   const { data: invites, error, refetch } = usePendingInvites()
+  // The tab stays mounted while other owners create and cancel invites.
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]))
 
   if (isNetworkError(error)) return <Note icon={WifiOff} text={t('invites.offline')} />
   if (error) {

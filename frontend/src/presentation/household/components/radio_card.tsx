@@ -7,6 +7,7 @@ import { colors, radius, spacing } from '@/theme/tokens'
 
 import { AppText } from '../../components/app_text'
 import { Touchable } from '../../components/touchable'
+import { useHasLargeText } from '../../components/use_scaled_width'
 
 interface RadioCardProps {
   leading: ReactNode
@@ -23,6 +24,7 @@ export function RadioCard({
   isSelected,
   onPress
 }: RadioCardProps): ReactNode {
+  const hasLargeText = useHasLargeText()
   const Indicator = isSelected ? CircleCheck : Circle
   return (
     <Touchable
@@ -33,7 +35,7 @@ export function RadioCard({
       onPress={() => onPress()}
       style={[styles.card, isSelected && styles.selected]}
     >
-      {leading}
+      {!hasLargeText && leading}
       <View style={styles.texts}>
         <AppText variant="bodyMedium">{title}</AppText>
         <AppText variant="caption">{description}</AppText>

@@ -11,11 +11,11 @@ import { playHaptic } from '../../components/haptics'
 import { Illustration } from '../../components/illustrations/illustration'
 import { Note } from '../../components/note'
 import { Page } from '../../components/page'
+import { PageIntro } from '../../components/page_intro'
 import { SkeletonList } from '../../components/skeleton_list'
 import { useSnackbar } from '../../components/use_snackbar'
 import { useAction } from '../../errors/use_action'
 import type { PageProps } from '../../navigation/screen_definition'
-import { Hero } from '../components/hero'
 import { InviteRefusal } from '../components/invite_refusal'
 import { MembershipTerms } from '../components/membership_terms'
 import { PENDING_INVITE_TOKEN } from '../household_preferences'
@@ -86,7 +86,7 @@ export function AcceptInvitePage({ route, navigation }: PageProps<'AcceptInvite'
         />
       }
     >
-      <Hero
+      <PageIntro
         picture={<Illustration name="members" />}
         title={household_name}
         message={t('accept.invitedBy', { name: inviter_name })}

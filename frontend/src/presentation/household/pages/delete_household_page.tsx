@@ -12,13 +12,13 @@ import { useApi } from '@/sync/hooks/use_runtime'
 
 import { Banner } from '../../components/banner'
 import { Button } from '../../components/button'
-import { Card } from '../../components/card'
 import { TextInputField } from '../../components/form/text_input_field'
 import { MenuGroup } from '../../components/menu_group'
 import { MenuRow } from '../../components/menu_row'
 import { Page } from '../../components/page'
 import { useAction } from '../../errors/use_action'
 import type { PageProps } from '../../navigation/screen_definition'
+import { OnlineOnlyBanner } from '../components/online_only_banner'
 import { useExitHousehold } from '../use_exit_household'
 import { useHouseholdAccess } from '../use_household_access'
 import { NoAccessPage } from './no_access_page'
@@ -55,15 +55,30 @@ export function DeleteHouseholdPage({ route }: PageProps<'DeleteHousehold'>): Re
     <Page
       title={t('deletion.title')}
       footer={
-        <Button
-          variant="danger"
-          icon={Trash2}
-          label={t('deletion.confirm')}
-          isLoading={deletion.isRunning}
-          onPress={() => deletion.run(household.name)}
-        />
+        <>
+          <TextInputField
+            label={t('deletion.typeWord', { word })}
+            value={typedWord}
+            onChangeText={(text) => {
+              setTypedWord(text)
+              setError(undefined)
+            }}
+            error={error}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            returnKeyType="done"
+          />
+          <Button
+            variant="danger"
+            icon={Trash2}
+            label={t('deletion.confirm')}
+            isLoading={deletion.isRunning}
+            onPress={() => deletion.run(household.name)}
+          />
+        </>
       }
     >
+      <OnlineOnlyBanner />
       <Banner
         tone="danger"
         title={t('deletion.warningTitle', { name: household.name })}
@@ -88,20 +103,6 @@ export function DeleteHouseholdPage({ route }: PageProps<'DeleteHousehold'>): Re
         )}
       </MenuGroup>
       {household.plan !== 'free' && <Banner tone="warning" message={t('exit.subscription')} />}
-      <Card>
-        <TextInputField
-          label={t('deletion.typeWord', { word })}
-          value={typedWord}
-          onChangeText={(text) => {
-            setTypedWord(text)
-            setError(undefined)
-          }}
-          error={error}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          returnKeyType="done"
-        />
-      </Card>
     </Page>
   )
 }

@@ -19,6 +19,7 @@ import { Note } from '../../components/note'
 import type { Option } from '../../components/option'
 import type { PageProps } from '../../navigation/screen_definition'
 import { RejectedEditBanner } from '../../sync/components/rejected_edit_banner'
+import { OnlineOnlyBanner } from '../components/online_only_banner'
 import { useHouseholdAccess } from '../use_household_access'
 import { useOpenHousehold } from '../use_open_household'
 import { NoAccessPage } from './no_access_page'
@@ -74,7 +75,7 @@ export function HouseholdFormPage({ route }: PageProps<'HouseholdForm'>): ReactN
       onSubmit={saveHousehold}
       onSaved={original ? undefined : showHome}
     >
-      {original && <RejectedEditBanner recordId={original.id} />}
+      {original ? <RejectedEditBanner recordId={original.id} /> : <OnlineOnlyBanner />}
       <FormCard>
         <TextField
           name="name"

@@ -16,11 +16,11 @@ import { MenuGroup } from '../../components/menu_group'
 import { MenuRow } from '../../components/menu_row'
 import { Note } from '../../components/note'
 import { Page } from '../../components/page'
+import { PageIntro } from '../../components/page_intro'
 import { useConfirm } from '../../components/use_confirm'
 import { useAction } from '../../errors/use_action'
 import type { PageProps } from '../../navigation/screen_definition'
 import { SyncBadge } from '../../sync/components/sync_badge'
-import { Hero } from '../components/hero'
 import { MembershipTerms } from '../components/membership_terms'
 import { useExitHousehold } from '../use_exit_household'
 import { useHouseholdAccess } from '../use_household_access'
@@ -59,7 +59,7 @@ export function HouseholdSettingsPage({
 
   return (
     <Page title={t('settings.title')}>
-      <Hero
+      <PageIntro
         picture={<IconTile icon={House} size={64} />}
         title={household.name}
         message={getCountryNames(language)[household.country] ?? household.country}

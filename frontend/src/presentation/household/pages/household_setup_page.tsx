@@ -3,17 +3,19 @@ import HousePlus from 'lucide-react-native/icons/house-plus'
 import QrCode from 'lucide-react-native/icons/qr-code'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 
 import { useSyncNow, useUser } from '@/sync/hooks/use_account'
 import { useOutboxEdits } from '@/sync/hooks/use_outbox'
+import { spacing } from '@/theme/tokens'
 
 import { Banner } from '../../components/banner'
 import { Illustration } from '../../components/illustrations/illustration'
 import { Page } from '../../components/page'
+import { PageIntro } from '../../components/page_intro'
 import type { PageProps } from '../../navigation/screen_definition'
 import { useResumeAccountDeletion } from '../../settings/use_resume_account_deletion'
 import { ChoiceCard } from '../components/choice_card'
-import { Hero } from '../components/hero'
 
 export function HouseholdSetupPage({ navigation }: PageProps<'HouseholdSetup'>): ReactNode {
   const { t } = useTranslation(['household', 'sync'])
@@ -42,24 +44,30 @@ export function HouseholdSetupPage({ navigation }: PageProps<'HouseholdSetup'>):
           action={{ label: t('sync:review'), onPress: () => navigation.navigate('PendingEdits') }}
         />
       )}
-      <Hero
-        picture={<Illustration name="members" />}
-        title={t('setup.title')}
-        message={t('setup.message')}
-      />
-      <ChoiceCard
-        icon={HousePlus}
-        title={t('setup.create')}
-        description={t('setup.createDescription')}
-        onPress={() => navigation.navigate('HouseholdForm', {})}
-      />
-      <ChoiceCard
-        icon={QrCode}
-        tone="success"
-        title={t('setup.join')}
-        description={t('setup.joinDescription')}
-        onPress={() => navigation.navigate('JoinHousehold')}
-      />
+      <View style={styles.content}>
+        <PageIntro
+          picture={<Illustration name="members" />}
+          title={t('setup.title')}
+          message={t('setup.message')}
+        />
+        <ChoiceCard
+          icon={HousePlus}
+          title={t('setup.create')}
+          description={t('setup.createDescription')}
+          onPress={() => navigation.navigate('HouseholdForm', {})}
+        />
+        <ChoiceCard
+          icon={QrCode}
+          tone="success"
+          title={t('setup.join')}
+          description={t('setup.joinDescription')}
+          onPress={() => navigation.navigate('JoinHousehold')}
+        />
+      </View>
     </Page>
   )
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.md }
+})

@@ -1,5 +1,5 @@
 import Users from 'lucide-react-native/icons/users'
-import { useRef, type ReactNode } from 'react'
+import { useRef, useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { toMembershipEnd } from '@/domain/memberships'
@@ -14,6 +14,7 @@ import { TextField } from '../../components/form/text_field'
 import type { PageProps } from '../../navigation/screen_definition'
 import { useUpgradePrompt } from '../../plans/use_upgrade_prompt'
 import { MembershipFields } from '../components/membership_fields'
+import { OnlineOnlyBanner } from '../components/online_only_banner'
 import { MEMBERSHIP_FORM_SCHEMA, type MembershipFormValues } from '../membership_form_schema'
 import { useInviteActions } from '../use_invites'
 import { NoAccessPage } from './no_access_page'
@@ -28,6 +29,7 @@ const INITIAL_VALUES: InviteFormValues = { invitee_name: '', role: 'recorder', e
 export function InviteFormPage({ navigation }: PageProps<'InviteForm'>): ReactNode {
   const { t } = useTranslation('household')
   const { household, isOwner } = useHousehold()
+  const [householdId] = useState(household.id)
   const freeCount = usePlan().limits.members - useMembers().length
   const { createInvite } = useInviteActions()
   const { promptForError } = useUpgradePrompt()
@@ -37,7 +39,7 @@ export function InviteFormPage({ navigation }: PageProps<'InviteForm'>): ReactNo
     try {
       const invite = await createInvite({
         ...fields,
-        household_id: household.id,
+        household_id: householdId,
         membership_ends_at: toMembershipEnd(end_date)
       })
       inviteIdRef.current = invite.id
@@ -47,6 +49,7 @@ export function InviteFormPage({ navigation }: PageProps<'InviteForm'>): ReactNo
     }
   }
 
+  if (household.id !== householdId) return <NoAccessPage reason="householdGone" />
   if (!isOwner) return <NoAccessPage reason="ownersOnly" />
   return (
     <FormPage
@@ -57,6 +60,7 @@ export function InviteFormPage({ navigation }: PageProps<'InviteForm'>): ReactNo
       onSubmit={saveInvite}
       onSaved={() => navigation.replace('Invite', { inviteId: inviteIdRef.current })}
     >
+      <OnlineOnlyBanner />
       <Banner
         icon={Users}
         message={freeCount > 0 ? t('members.room', { count: freeCount }) : t('members.noRoom')}

@@ -8,11 +8,12 @@ import { useApi } from '@/sync/hooks/use_runtime'
 
 import { FormPage } from '../../components/form/form_page'
 import { MemberAvatar } from '../../components/member_avatar'
+import { PageIntro } from '../../components/page_intro'
 import { useConfirm } from '../../components/use_confirm'
 import { useSnackbar } from '../../components/use_snackbar'
 import type { PageProps } from '../../navigation/screen_definition'
-import { Hero } from '../components/hero'
 import { MembershipFields } from '../components/membership_fields'
+import { OnlineOnlyBanner } from '../components/online_only_banner'
 import { MEMBERSHIP_FORM_SCHEMA, type MembershipFormValues } from '../membership_form_schema'
 import { useMembershipText } from '../use_membership_text'
 import { NoAccessPage } from './no_access_page'
@@ -66,7 +67,8 @@ export function MemberPage({ route }: PageProps<'Member'>): ReactNode {
       onSubmit={saveMember}
       deleteAction={{ label: t('member.remove'), onDelete: removeMember }}
     >
-      <Hero
+      <OnlineOnlyBanner />
+      <PageIntro
         picture={<MemberAvatar name={name} size={64} />}
         title={name}
         message={t('member.joined', { date: formatDay(member.joined_at) })}

@@ -21,6 +21,7 @@ import { useConfirm } from '../../components/use_confirm'
 import { useSnackbar } from '../../components/use_snackbar'
 import { useAction } from '../../errors/use_action'
 import type { PageProps } from '../../navigation/screen_definition'
+import { OnlineOnlyBanner } from '../components/online_only_banner'
 import { RadioCard } from '../components/radio_card'
 import { useHouseholdAccess } from '../use_household_access'
 import { NoAccessPage } from './no_access_page'
@@ -84,6 +85,7 @@ export function TransferHouseholdPage({
         />
       }
     >
+      <OnlineOnlyBanner />
       <Card>
         <AppText variant="label">{t('transfer.question', { name: household.name })}</AppText>
         <View role="radiogroup" style={styles.candidates}>
