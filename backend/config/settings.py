@@ -74,6 +74,7 @@ LANGUAGE_CODE = "es"
 LANGUAGES = [("es", "Español"), ("en", "English")]
 TIME_ZONE = "UTC"
 
+LOG_LEVEL: str = env.str("LOG_LEVEL", default="WARNING")
 LOGGING = {
     "version": 1,
     "disable_existing_loggers": False,
@@ -84,13 +85,13 @@ LOGGING = {
         }
     },
     "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "plain"}},
-    "root": {"handlers": ["console"], "level": env.str("LOG_LEVEL", default="WARNING")},
+    "root": {"handlers": ["console"], "level": LOG_LEVEL},
     "loggers": {
         "django": {"handlers": []},
         "django.request": {"level": "ERROR"},
         # Access logs contain link tokens, so they also go through the console's formatter.
-        "uvicorn.access": {"handlers": [], "level": "NOTSET", "propagate": True},
-        "gunicorn.access": {"handlers": [], "propagate": True},
+        "uvicorn.access": {"handlers": ["console"], "level": LOG_LEVEL, "propagate": False},
+        "gunicorn.access": {"handlers": ["console"], "propagate": False},
         # WeasyPrint warns about each screen-only CSS rule of the templates that it shares.
         "weasyprint": {"level": "ERROR"},
     },

@@ -1,17 +1,33 @@
-import io
-import logging
+import os
+import subprocess
+import sys
 
-import pytest
+from django.conf import settings
 
 from alpelo.core.link_tokens import generate_link_token
 
+LOGGER_NAMES = ["django.request", "uvicorn.access", "gunicorn.access"]
 
-@pytest.mark.parametrize("logger_name", ["django.request", "uvicorn.access", "gunicorn.access"])
-def test_console_log_omits_link_tokens(logger_name: str, monkeypatch: pytest.MonkeyPatch) -> None:
-    console_handler = next(item for item in logging.getLogger().handlers if item.name == "console")
-    stream = io.StringIO()
-    monkeypatch.setattr(console_handler, "stream", stream)
+# uvicorn configures logging for the whole process before it loads Django.
+SCRIPT = """
+import logging, sys, uvicorn
+uvicorn.Config("config.asgi:application").load()
+for logger_name in sys.argv[2:]:
+    logging.getLogger(logger_name).error("GET %s", sys.argv[1])
+"""
 
-    logging.getLogger(logger_name).error("GET %s", f"/invite/{generate_link_token()}?language=en")
 
-    assert stream.getvalue().endswith(f"{logger_name} GET /invite/[token]?language=en\n")
+def test_server_logs_omit_link_tokens() -> None:
+    path = f"/invite/{generate_link_token()}?language=en"
+
+    output = subprocess.check_output(
+        [sys.executable, "-c", SCRIPT, path, *LOGGER_NAMES],
+        cwd=settings.BASE_DIR,
+        env=os.environ | {"DJANGO_SETTINGS_MODULE": "tests.settings"},
+        stderr=subprocess.STDOUT,
+        text=True,
+    )
+
+    assert [line.split(" ERROR ")[-1] for line in output.splitlines() if "GET" in line] == [
+        f"{name} GET /invite/[token]?language=en" for name in LOGGER_NAMES
+    ]

@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native'
 import { useEffect, useEffectEvent, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
@@ -44,7 +45,9 @@ export function MembershipNotices(): ReactNode {
     })
     // Open screens would otherwise go on with the household that is selected next. This comes
     // last because the notice would replace a form's discard dialog.
-    if (selectedId && lost.some(({ isSelected }) => isSelected)) navigation.popTo('Tabs')
+    if (selectedId && lost.some(({ isSelected }) => isSelected)) {
+      navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Home' }))
+    }
   }
 
   const announceChanges = useEffectEvent((current: MembershipSnapshot[], ids: string[]) => {
