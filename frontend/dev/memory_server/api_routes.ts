@@ -4,13 +4,17 @@ import { doseRoutes } from './routes/dose_routes'
 import { fileRoutes } from './routes/file_routes'
 import { householdRoutes } from './routes/household_routes'
 import { recordRoutes } from './routes/record_routes'
+import { reportRoutes } from './routes/report_routes'
 import { settingsRoutes } from './routes/settings_routes'
+import { vetLinkRoutes } from './routes/vet_link_routes'
 
 /** The first route that matches a request answers it. */
 export const API_ROUTES: Route[] = [
   ...accountRoutes,
   ...settingsRoutes,
   ...doseRoutes,
+  ...vetLinkRoutes,
+  ...reportRoutes,
   ...fileRoutes,
   ...householdRoutes,
   ...recordRoutes

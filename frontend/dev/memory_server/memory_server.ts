@@ -30,6 +30,7 @@ export class MemoryServer implements ServerState {
   readonly accounts = new AccountStore()
   readonly files = new Map<string, FileContent>()
   readonly invitesByToken = new Map<string, Schemas['Invite']>()
+  readonly vetLinks = new Map<string, Schemas['VetLink']>()
   catalog = loadCatalog()
 
   private isReachable = true

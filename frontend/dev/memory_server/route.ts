@@ -19,6 +19,7 @@ export interface ServerState {
   accounts: AccountStore
   files: Map<string, FileContent>
   invitesByToken: Map<string, Schemas['Invite']>
+  vetLinks: Map<string, Schemas['VetLink']>
   catalog: Catalog
 }
 

@@ -21,19 +21,23 @@ export function PetRecordPage({ route, navigation }: PageProps<'PetRecord'>): Re
   const pet = usePet(petId)
   if (!pet) return <MissingRecordPage />
 
-  const timelineAction = {
-    icon: History,
-    label: t('pet.timeline'),
-    onPress: () => navigation.navigate('Timeline', { petId })
-  }
-  const ownerActions = [
+  const actions = [
+    {
+      icon: History,
+      label: t('pet.timeline'),
+      onPress: () => navigation.navigate('Timeline', { petId })
+    },
     {
       icon: Share,
       label: t('pet.share'),
       onPress: () => navigation.navigate('ShareRecord', { petId })
-    },
-    { icon: Pencil, label: t('pet.edit'), onPress: () => navigation.navigate('PetForm', { petId }) }
+    }
   ]
+  const editAction = {
+    icon: Pencil,
+    label: t('pet.edit'),
+    onPress: () => navigation.navigate('PetForm', { petId })
+  }
   const Tab = tab === 'stamps' ? StampsTab : VIEWS_BY_TYPE[tab].Tab
   const header = (
     <PetRecordHeader
@@ -44,7 +48,7 @@ export function PetRecordPage({ route, navigation }: PageProps<'PetRecord'>): Re
   )
 
   return (
-    <Page body="fixed" actions={isOwner ? [timelineAction, ...ownerActions] : [timelineAction]}>
+    <Page body="fixed" actions={isOwner ? [...actions, editAction] : actions}>
       <PetRecordHeaderContext value={header}>
         <Tab key={petId} pet={pet} />
       </PetRecordHeaderContext>
