@@ -30,7 +30,7 @@ export const dewormings = defineTranslations({
     fields: {
       type: 'Tipo',
       product: 'Producto',
-      productPlaceholder: 'El nombre que aparece en la caja',
+      productPlaceholder: 'El nombre de la caja',
       date: 'Fecha',
       batch: 'Lote',
       nextDate: '¿Cuándo toca la próxima?'

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
+import { countMonthsBetween } from '@/domain/calendar_date'
 import type { Species, Weight } from '@/domain/records'
 import { useFormatters } from '@/i18n/use_formatters'
 
@@ -15,8 +16,8 @@ export function useChangeText(
   const formatters = useFormatters()
   if (!weight || !previous) return null
 
-  const isSameYear = weight.on.slice(0, 4) === previous.on.slice(0, 4)
-  const date = formatters.formatDate(previous.on, isSameYear ? 'shortDayMonth' : 'short')
+  const isRecent = countMonthsBetween(previous.on, weight.on) < 12
+  const date = formatters.formatDate(previous.on, isRecent ? 'shortDayMonth' : 'short')
   const change = formatWeightChange(formatters, species, weight, previous)
   return change ? t('changeSince', { change, date }) : t('unchangedSince', { date })
 }

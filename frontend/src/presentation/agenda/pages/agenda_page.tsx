@@ -1,3 +1,4 @@
+import Plus from 'lucide-react-native/icons/plus'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -7,7 +8,6 @@ import { useSyncNow } from '@/sync/hooks/use_account'
 import { useActivePets, useHousehold } from '@/sync/hooks/use_household'
 
 import { EmptyState } from '../../components/empty_state'
-import { Fab } from '../../components/fab'
 import { Page } from '../../components/page'
 import { PageList } from '../../components/page_list'
 import { useToday } from '../../components/use_now'
@@ -41,16 +41,18 @@ export function AgendaPage(): ReactNode {
   const { events, ...loadState } = useAgendaEvents(selectedDate, filter)
   const isLoaded = !loadState.isLoading && !loadState.error
   const isEmpty = isLoaded && events.length === 0 && (!hasPets || (!isFiltered && !chosenDate))
+  const addAction = {
+    icon: Plus,
+    label: t('home:add.title'),
+    onPress: () => setIsAddSheetOpen(true)
+  }
 
   return (
     <Page
       title={t('common:tabs.agenda')}
       leading="none"
       body="fixed"
-      fab={
-        canRecord &&
-        hasPets && <Fab label={t('home:add.title')} onPress={() => setIsAddSheetOpen(true)} />
-      }
+      actions={canRecord && hasPets ? [addAction] : []}
     >
       <PageList
         items={isLoaded && !isEmpty ? listAgendaItems(events, selectedDate, today) : []}

@@ -11,11 +11,13 @@ import { AppText } from '../../components/app_text'
 import { Card } from '../../components/card'
 import { SegmentedControl } from '../../components/segmented_control'
 import { useToday } from '../../components/use_now'
+import { useScaledWidth } from '../../components/use_scaled_width'
 import { useChangeText } from '../use_change_text'
 import { formatWeight } from '../weight_text'
 import { WeightChart } from './weight_chart'
 
 const RANGES: WeightRange[] = ['quarter', 'year', 'all']
+const MINIMUM_INLINE_WIDTH = 380
 
 interface WeightChartCardProps {
   species: Species
@@ -28,6 +30,7 @@ export function WeightChartCard({ species, weights }: WeightChartCardProps): Rea
   const { t } = useTranslation('weights')
   const formatters = useFormatters()
   const today = useToday()
+  const isInline = useScaledWidth() >= MINIMUM_INLINE_WIDTH
   const [chosenRange, setChosenRange] = useState<WeightRange | null>(null)
   const [selectedId, setSelectedId] = useState<string | null>(null)
 
@@ -45,22 +48,18 @@ export function WeightChartCard({ species, weights }: WeightChartCardProps): Rea
 
   return (
     <Card>
-      <View>
-        <View style={styles.heading}>
-          <View accessible>
-            <AppText variant="caption">
-              {formatters.formatDateNearToday(selected.on, today)}
-            </AppText>
-            <AppText variant="title">{formatWeight(formatters, species, selected.kg)}</AppText>
-          </View>
-          <SegmentedControl
-            label={t('chart.range')}
-            options={RANGES.map((value) => ({ value, label: t(`chart.ranges.${value}`) }))}
-            value={range}
-            onChange={setChosenRange}
-          />
+      <View style={isInline ? styles.inlineHeading : styles.stackedHeading}>
+        <View accessible style={isInline && styles.reading}>
+          <AppText variant="caption">{formatters.formatDateNearToday(selected.on, today)}</AppText>
+          <AppText variant="title">{formatWeight(formatters, species, selected.kg)}</AppText>
+          <AppText variant="caption">{changeText ?? t('firstWeight')}</AppText>
         </View>
-        <AppText variant="caption">{changeText ?? t('firstWeight')}</AppText>
+        <SegmentedControl
+          label={t('chart.range')}
+          options={RANGES.map((value) => ({ value, label: t(`chart.ranges.${value}`) }))}
+          value={range}
+          onChange={setChosenRange}
+        />
       </View>
       {visibleWeights.length > 0 ? (
         <WeightChart
@@ -79,12 +78,8 @@ export function WeightChartCard({ species, weights }: WeightChartCardProps): Rea
 }
 
 const styles = StyleSheet.create({
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.xs
-  },
+  inlineHeading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xs },
+  stackedHeading: { gap: spacing.sm },
+  reading: { flex: 1 },
   emptyRange: { paddingVertical: spacing.xxl }
 })
