@@ -1,7 +1,6 @@
 import { AUTH_SCREENS } from '@/presentation/auth/routes'
 import { BOOK_SCREENS } from '@/presentation/book/routes'
 import { CLINIC_SCREENS } from '@/presentation/clinics/routes'
-import { DOCUMENT_SCREENS } from '@/presentation/documents/routes'
 import { EXPENSE_SCREENS } from '@/presentation/expenses/routes'
 import { HOUSEHOLD_SCREENS } from '@/presentation/household/routes'
 import { PET_RECORD_SCREENS } from '@/presentation/pet_record/routes'
@@ -28,7 +27,6 @@ export const SCREENS: ScreenDefinition[] = [
   ...CLINIC_SCREENS,
   ...TREATMENT_SCREENS,
   ...TIMELINE_SCREENS,
-  ...DOCUMENT_SCREENS,
   ...VET_LINK_SCREENS,
   ...REPORT_SCREENS,
   ...PLAN_SCREENS,

@@ -1,6 +1,7 @@
 import { agenda } from './resources/agenda'
 import { auth } from './resources/auth'
 import { book } from './resources/book'
+import { camera } from './resources/camera'
 import { clinics } from './resources/clinics'
 import { common } from './resources/common'
 import { dewormings } from './resources/dewormings'
@@ -29,6 +30,7 @@ export const namespaces = {
   agenda,
   auth,
   book,
+  camera,
   clinics,
   common,
   dewormings,

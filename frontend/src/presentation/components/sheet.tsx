@@ -1,8 +1,8 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet'
 import X from 'lucide-react-native/icons/x'
-import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { Portal } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -11,6 +11,7 @@ import { colors, radius, spacing } from '@/theme/tokens'
 import { AppText } from './app_text'
 import { IconButton } from './icon_button'
 import { SheetBackdrop } from './sheet_backdrop'
+import { useBackHandler } from './use_back_handler'
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%']
 
@@ -33,18 +34,7 @@ export function Sheet({
 }: SheetProps): ReactElement | null {
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
-
-  // Subscribing once per opening keeps a dialog opened later first in the back button's order.
-  const closeSheet = useEffectEvent(onClose)
-  useEffect(() => {
-    if (!isOpen) return
-    Keyboard.dismiss()
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      closeSheet()
-      return true
-    })
-    return () => subscription.remove()
-  }, [isOpen])
+  useBackHandler(isOpen, onClose)
 
   if (!isOpen) return null
 

@@ -3,7 +3,6 @@ import type { NavigatorScreenParams } from '@react-navigation/native'
 import type { AuthRoutes } from '../auth/routes'
 import type { BookRoutes } from '../book/routes'
 import type { ClinicRoutes } from '../clinics/routes'
-import type { DocumentRoutes } from '../documents/routes'
 import type { ExpenseRoutes } from '../expenses/routes'
 import type { HouseholdRoutes } from '../household/routes'
 import type { PetRecordRoutes } from '../pet_record/routes'
@@ -28,7 +27,6 @@ export type TabRoutes = {
 export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & AuthRoutes &
   BookRoutes &
   ClinicRoutes &
-  DocumentRoutes &
   ExpenseRoutes &
   HouseholdRoutes &
   PetRecordRoutes &

@@ -28,6 +28,9 @@ export interface VaccineFormValues {
   product: string
   batch: string
   vet_next: CalendarDate | null
+  sticker_key: string | null
+  /** A scanned photo, which replaces `sticker_key` when the form is saved. */
+  newStickerUri: string | null
 }
 
 export interface VaccineFormContext extends RecordFormProps<'vaccines'> {
@@ -59,7 +62,9 @@ export function getInitialValues(
     dose_kind: isKindStored ? storedKind : null,
     product: record?.product ?? '',
     batch: record?.batch ?? '',
-    vet_next: record?.vet_next ?? null
+    vet_next: record?.vet_next ?? null,
+    sticker_key: record?.sticker_key ?? null,
+    newStickerUri: null
   }
 }
 
@@ -134,7 +139,7 @@ export function listVaccineFields(
     batch: values.batch,
     suggested_next: suggestedNext,
     vet_next: values.vet_next,
-    sticker_key: record?.sticker_key ?? null,
+    sticker_key: values.sticker_key,
     is_dismissed: Boolean(record?.is_dismissed) && values.vet_next === record?.vet_next
   }))
 }

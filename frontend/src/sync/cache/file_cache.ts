@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla'
 
 import type { ApiClient } from '@/api/api_client'
-import type { Row } from '@/domain/records'
+import type { PetDocument, Row } from '@/domain/records'
 import type { FileStore } from '@/platform/file_store'
 
 import { throwStorageError } from '../storage/storage_error'
@@ -25,10 +25,14 @@ export function getAccountDirectory(userId: string): string {
   return `accounts/${userId}`
 }
 
+export function getDocumentFile(document: PetDocument): FileReference {
+  return { householdId: document.household_id, key: document.file_key, extension: 'pdf' }
+}
+
 /** Returns the photo, sticker or document that `row` refers to. */
 export function getFileReference(row: Row): FileReference | null {
   const householdId = row.household_id
-  if ('file_key' in row) return { householdId, key: row.file_key, extension: 'pdf' }
+  if ('file_key' in row) return getDocumentFile(row)
   const key = 'photo_key' in row ? row.photo_key : 'sticker_key' in row ? row.sticker_key : null
   return key ? { householdId, key, extension: 'jpg' } : null
 }

@@ -17,3 +17,14 @@ export function useFileUri(file: FileReference | null): UseQueryResult<string> {
 export function useFileProgress(fileKey: string): number | undefined {
   return useStore(useAccount().engine.fileCache.progress, (progress) => progress[fileKey])
 }
+
+/** Returns whether the phone has `file`, or undefined until that is known. */
+export function useIsFileStored(file: FileReference): boolean | undefined {
+  const { fileCache } = useAccount().engine
+  const isTransferring = useFileProgress(file.key) !== undefined
+  return useQuery({
+    // The end of a download changes the key, which repeats the check.
+    queryKey: ['file_stored', file.key, isTransferring],
+    queryFn: () => fileCache.hasFile(file)
+  }).data
+}

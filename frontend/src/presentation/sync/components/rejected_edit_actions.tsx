@@ -13,6 +13,14 @@ import { useAction } from '../../errors/use_action'
 import { useAppNavigation } from '../../navigation/use_app_navigation'
 import { isLoggedType } from '../../records/record_kinds'
 
+const FIXABLE_CODES = [
+  'validation_error',
+  'file_empty',
+  'file_type_unsupported',
+  'file_damaged',
+  'file_too_large'
+]
+
 interface RejectedEditActionsProps {
   edit: OutboxEdit
 }
@@ -46,7 +54,7 @@ export function RejectedEditActions({ edit }: RejectedEditActionsProps): ReactNo
     }
   })
   const fixLabels: Record<string, string | undefined> = {
-    validation_error: t('outbox.fix'),
+    ...Object.fromEntries(FIXABLE_CODES.map((code) => [code, t('outbox.fix')])),
     plan_limit_reached: t('common:actions.seePlans')
   }
   const fixLabel = access?.canRecord && rejection && fixLabels[rejection.code]

@@ -12,6 +12,7 @@ import { DueSection } from '../../records/components/due_section'
 import { RecordDetail } from '../../records/components/record_detail'
 import { RenewButton } from '../../records/components/renew_button'
 import type { RecordDetailProps } from '../../records/record_views'
+import { StickerPhotoCard } from '../../sticker/components/sticker_photo_card'
 import { MissingDateBanner } from '../components/missing_date_banner'
 
 export function VaccineDetailPage({
@@ -49,6 +50,7 @@ export function VaccineDetailPage({
       )}
       {isCurrent && !dueOn && <MissingDateBanner pet={pet} vaccine={record} />}
       {!isCurrent && <Note text={t('superseded')} />}
+      <StickerPhotoCard vaccine={record} />
     </RecordDetail>
   )
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useLanguage } from '@/i18n/use_formatters'
-import { useCatalog, useRecordWriter } from '@/sync/hooks/use_account'
+import { useAccount, useCatalog } from '@/sync/hooks/use_account'
 
 import { DateField } from '../../components/form/date_field'
 import { FieldRow } from '../../components/form/field_row'
@@ -22,22 +22,31 @@ export function VaccineFormPage(props: RecordFormProps<'vaccines'>): ReactNode {
   const { t } = useTranslation('vaccines')
   const language = useLanguage()
   const today = useToday()
-  const writer = useRecordWriter()
+  const { writer, fileCache } = useAccount().engine
   const context = { ...props, catalog: useCatalog() }
 
   async function saveVaccines(values: VaccineFormValues): Promise<void> {
+    const uploads = values.newStickerUri
+      ? [await fileCache.addFile(pet.household_id, 'jpg', values.newStickerUri)]
+      : []
     const vaccines = listVaccineFields(
       context,
-      { ...values, given_on: values.given_on ?? today },
+      {
+        ...values,
+        given_on: values.given_on ?? today,
+        sticker_key: uploads[0]?.key ?? values.sticker_key
+      },
       language
     )
     // When an edit adds groups, the edited record keeps its own and the others become new records.
     const editedVaccine =
       record &&
       (vaccines.find(({ schedule_code }) => schedule_code === record.schedule_code) ?? vaccines[0])
-    if (record && editedVaccine) await writer.updateRecord('vaccines', record, editedVaccine)
+    if (record && editedVaccine) {
+      await writer.updateRecord('vaccines', record, editedVaccine, uploads)
+    }
     const newVaccines = vaccines.filter((vaccine) => vaccine !== editedVaccine)
-    await writer.createRecords('vaccines', pet.household_id, newVaccines)
+    await writer.createRecords('vaccines', pet.household_id, newVaccines, uploads)
   }
 
   return (
@@ -49,7 +58,7 @@ export function VaccineFormPage(props: RecordFormProps<'vaccines'>): ReactNode {
       validationSchema={createVaccineSchema(context)}
       onSubmit={saveVaccines}
     >
-      <StickerScanCard pet={pet} />
+      <StickerScanCard context={context} />
       <FormCard>
         <VaccineChoiceFields context={context} />
         <FieldRow>
