@@ -37,6 +37,7 @@ describe('Give', () => {
     const { give, press } = await renderDose()
     await give()
     await press('Undo')
+    await press('Yes, undo it')
 
     await press(/^Give Amoxicilina/)
 
@@ -160,7 +161,7 @@ describe('a dose', () => {
     await openDose()
 
     await press('Undo this record')
-    await press('Undo')
+    await press('Yes, undo it')
 
     await expectText('Pending')
     expect(server.listRequestBodies('post', '/doses/{id}/undo')).toEqual([

@@ -39,7 +39,7 @@ export const treatmentDoses = defineTranslations({
       label: 'Dar {{medicine}} a {{pet}}, programada {{moment}}',
       now: 'Dar ahora',
       nowDescription: 'Queda registrada con la hora actual',
-      anyway: 'Registrarla de todos modos',
+      anyway: 'Registrarla igual',
       done: 'Dosis registrada\n{{medicine}}, {{dose}}'
     },
     guide: {
@@ -110,6 +110,7 @@ export const treatmentDoses = defineTranslations({
       action: 'Deshacer el registro',
       title: '¿Deshacer el registro?',
       message: 'Todos volverán a ver esta dosis como no dada, y alguien podría dársela.',
+      confirm: 'Sí, deshacer',
       done: 'La dosis volvió a quedar sin registrar'
     }
   },
@@ -221,6 +222,7 @@ export const treatmentDoses = defineTranslations({
       action: 'Undo this record',
       title: 'Undo this record?',
       message: 'Everyone will see this dose as not given again, and someone may give it.',
+      confirm: 'Yes, undo it',
       done: 'The dose is unrecorded again'
     }
   }

@@ -26,6 +26,8 @@ interface RecordRowProps {
   badge?: ReactNode
   /** A control outside the row's own touch area. It replaces the chevron. */
   trailing?: ReactNode
+  /** A small status mark. It replaces the chevron and stays beside the text at any width. */
+  indicator?: ReactNode
   onPress?: () => void
   variant?: 'default' | 'overdue' | 'unrecorded' | 'muted'
   testID?: string
@@ -40,6 +42,7 @@ export function RecordRow({
   status,
   badge,
   trailing,
+  indicator,
   onPress,
   variant = 'default',
   testID
@@ -72,8 +75,10 @@ export function RecordRow({
           {badge}
         </View>
       </View>
+      {indicator}
       {onPress &&
         !trailing &&
+        !indicator &&
         (variant === 'unrecorded' ? (
           <Plus color={colors.primary} size={20} />
         ) : (

@@ -11,7 +11,6 @@ import { useCanRecord, useHousehold } from '@/sync/hooks/use_household'
 
 import { MenuGroup } from '../../components/menu_group'
 import { MenuRow } from '../../components/menu_row'
-import { useConfirm } from '../../components/use_confirm'
 import { useNow } from '../../components/use_now'
 import { useAction } from '../../errors/use_action'
 import { useAppNavigation } from '../../navigation/use_app_navigation'
@@ -25,26 +24,15 @@ interface DoseMenuProps {
 
 /** Everything that can be done with a dose, apart from giving it now. */
 export function DoseMenu({ entry: { dose, treatment }, pet }: DoseMenuProps): ReactNode {
-  const { t } = useTranslation(['treatments', 'common'])
+  const { t } = useTranslation('treatments')
   const navigation = useAppNavigation()
-  const confirm = useConfirm()
-  const undoDose = useUndoDose()
+  const undo = useAction(useUndoDose())
   const now = useNow()
   const { isOwner, membership } = useHousehold()
   const canRecord = useCanRecord(pet)
   const canGive = canRecord && !dose.given_at && !treatment.stopped_at
   const isOwnRecord = (dose.given_by ?? dose.skipped_by) === membership.user_id
   const canUndo = canRecord && isRecorded(dose) && (isOwner || isOwnRecord)
-
-  const undo = useAction(async () => {
-    const isConfirmed = await confirm({
-      title: t('undo.title'),
-      message: t('undo.message'),
-      confirmLabel: t('common:actions.undo'),
-      isDestructive: true
-    })
-    if (isConfirmed) await undoDose(dose)
-  })
 
   function openTreatment(): void {
     const params = { recordType: 'treatments', petId: pet.id, recordId: treatment.id } as const
@@ -83,7 +71,7 @@ export function DoseMenu({ entry: { dose, treatment }, pet }: DoseMenuProps): Re
           title={t('undo.action')}
           trailing={null}
           isDisabled={undo.isRunning}
-          onPress={undo.run}
+          onPress={() => undo.run(dose)}
         />
       )}
     </MenuGroup>

@@ -94,9 +94,8 @@ export function DoseRow({
               }
         }
         badge={hasEdit && isOpen && <SyncBadge recordId={treatment.id} />}
-        trailing={
-          hasButton ? <GiveButton entry={entry} pet={pet} /> : status === 'given' && <GivenMark />
-        }
+        trailing={hasButton && <GiveButton entry={entry} pet={pet} />}
+        indicator={status === 'given' && <GivenMark />}
         onPress={() => navigation.navigate('Dose', getDoseParams(dose))}
       />
     </LayoutAnimationConfig>

@@ -5,24 +5,18 @@ import Animated, { ZoomIn } from 'react-native-reanimated'
 
 import { colors, radius } from '@/theme/tokens'
 
-interface GivenMarkProps {
-  size?: number
-}
-
-export function GivenMark({ size = 32 }: GivenMarkProps): ReactNode {
+export function GivenMark(): ReactNode {
   return (
-    <Animated.View
-      aria-hidden
-      entering={ZoomIn}
-      style={[styles.mark, { width: size, height: size }]}
-    >
-      <Check color={colors.success} size={size * 0.56} strokeWidth={3} />
+    <Animated.View aria-hidden entering={ZoomIn} style={styles.mark}>
+      <Check color={colors.success} size={18} strokeWidth={3} />
     </Animated.View>
   )
 }
 
 const styles = StyleSheet.create({
   mark: {
+    width: 32,
+    height: 32,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,
