@@ -11,6 +11,7 @@ from channels.generic.websocket import AsyncJsonWebsocketConsumer
 from alpelo.accounts.models import Session
 from alpelo.accounts.sessions import find_session
 from alpelo.households.access import get_household_ids
+from alpelo.households.models import Household
 from alpelo.sync.publishing import get_household_group, get_user_group
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
@@ -23,6 +24,7 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
         super().__init__()
         self.session: Session | None = None
         self.household_ids: set[UUID] = set()
+        self.announced_versions: dict[str, int] = {}
         self.is_closed = False
 
     async def connect(self) -> None:
@@ -41,12 +43,13 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
         if self.session is None:
             await self._authenticate(message.get("access_token"))
         elif message.get("type") == "ping":
-            # Also catches a removal whose notification was lost while Redis was down.
+            # A notification is lost when Redis is down or the API dies right after a commit.
             await self._check_access(self.session)
+            await self._announce_missed_changes()
             await self._send_message({"type": "pong"})
 
     async def household_changed(self, event: dict[str, Any]) -> None:
-        await self._send_message({**event, "type": "changed"})
+        await self._announce_change(event["household_id"], event["version"])
 
     async def access_changed(self, event: dict[str, Any]) -> None:
         if self.session is not None:
@@ -63,7 +66,21 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
         await self._join_group(get_user_group(self.session.user_id))
         household_ids = await database_sync_to_async(get_household_ids)(user=self.session.user)
         await self._join_households(set(household_ids))
+        # The phone pulls after "ready", so it receives at least these versions.
+        self.announced_versions = await database_sync_to_async(_get_versions)(self.household_ids)
         await self._send_message({"type": "ready"})
+
+    async def _announce_missed_changes(self) -> None:
+        versions = await database_sync_to_async(_get_versions)(self.household_ids)
+        for household_id, version in versions.items():
+            await self._announce_change(household_id, version)
+
+    async def _announce_change(self, household_id: str, version: int) -> None:
+        if version > self.announced_versions.get(household_id, 0):
+            self.announced_versions[household_id] = version
+            await self._send_message(
+                {"type": "changed", "household_id": household_id, "version": version}
+            )
 
     async def _check_access(self, session: Session) -> None:
         household_ids = await database_sync_to_async(_find_household_ids)(session)
@@ -111,6 +128,11 @@ def _parse_message(text: str | None) -> dict[str, Any]:
     except orjson.JSONDecodeError:
         return {}
     return message if isinstance(message, dict) else {}
+
+
+def _get_versions(household_ids: set[UUID]) -> dict[str, int]:
+    rows = Household.objects.filter(id__in=household_ids).values_list("id", "sync_version")
+    return {str(household_id): version for household_id, version in rows}
 
 
 def _find_household_ids(session: Session) -> set[UUID] | None:

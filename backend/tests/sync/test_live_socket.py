@@ -1,6 +1,7 @@
 from collections.abc import AsyncIterator
 from datetime import timedelta
 from typing import Any
+from unittest.mock import patch
 
 import pytest
 from channels.db import database_sync_to_async
@@ -85,6 +86,17 @@ async def test_ping_is_answered(socket: WebsocketCommunicator) -> None:
     await socket.send_json_to({"type": "ping"})
 
     assert await receive_message(socket) == {"type": "pong"}
+
+
+async def test_ping_announces_a_change_whose_notification_was_lost(
+    socket: WebsocketCommunicator, household: Household
+) -> None:
+    with patch("alpelo.sync.writes.publish_household_change"):
+        expected = await add_pet(household)
+
+    await socket.send_json_to({"type": "ping"})
+
+    assert await receive_message(socket) == expected
 
 
 @pytest.mark.parametrize("text", ['{"access_token": "wrong"}', '{"access_token": 1}', "[]", "hola"])

@@ -15,7 +15,7 @@ export interface ApiClientOptions {
   apiUrl: string
   appVersion: string
   getLanguage(): string
-  getTokens(): Tokens | null
+  getTokens(): Schemas['SessionTokens'] | null
   onTokensRefreshed(tokens: Tokens): Promise<void>
   onSessionExpired(): Promise<void>
   onReachabilityChange(isReachable: boolean): void
@@ -102,8 +102,10 @@ export class ApiClient {
   private async sendAuthorized<Response extends RawResponse>(
     sendRequest: (headers: Record<string, string>) => Promise<Response>
   ): Promise<Response> {
+    const userId = this.options.getTokens()?.user.id
     const response = await this.attempt(() => sendRequest(this.getHeaders()))
-    if (response.status !== 401 || !this.options.getTokens()) return this.checkStatus(response)
+    const isSameUser = userId !== undefined && userId === this.options.getTokens()?.user.id
+    if (response.status !== 401 || !isSameUser) return this.checkStatus(response)
     await this.refreshTokens()
     return this.checkStatus(await this.attempt(() => sendRequest(this.getHeaders())))
   }
@@ -120,7 +122,9 @@ export class ApiClient {
   }
 
   private checkStatus<Response extends RawResponse>(response: Response): Response {
-    if (response.status < 400) return response
+    // A body that is not JSON comes from something else, such as a proxy's maintenance page.
+    const isForeignBody = typeof response.data === 'string' && response.data !== ''
+    if (response.status < 400 && !isForeignBody) return response
     const error = createResponseError(response.status, response.data)
     if (error.status === 426 && error.body) this.options.onAppOutdated(error.body)
     throw error

@@ -75,6 +75,7 @@ export class SyncEngine {
   async stop(): Promise<void> {
     this.isStopped = true
     this.sender.stop()
+    this.fileCache.close()
     await this.replica.close()
   }
 

@@ -31,6 +31,8 @@ export class SyncScheduler {
       onSyncNeeded: () => void this.syncNow()
     })
     engine.replica.outbox.edits.subscribe((edits, previousEdits) => {
+      // The stored outbox loads before the session is in place; the first sync sends it.
+      if (!options.getAccessToken()) return
       const newEdits = edits.filter((edit) => !edit.rejection && !previousEdits.includes(edit))
       const hasUnblockedEdits = previousEdits.some(
         (edit) => edit.rejection && !edits.includes(edit)

@@ -1,4 +1,5 @@
 import { ApiClient } from '@/api/api_client'
+import type { User } from '@/domain/records'
 
 import { MemoryServer } from '../../dev/memory_server/memory_server'
 import { buildUser } from '../support/row_builders'
@@ -28,7 +29,8 @@ function createClient(tokenChanges = {}) {
       tokens = { ...tokens, ...newTokens }
     }
   })
-  return { api, ...listeners }
+  const signInAs = (user: User) => (tokens = server.accounts.createSession(user))
+  return { api, signInAs, ...listeners }
 }
 
 test('concurrent requests with an expired token share one refresh', async () => {
@@ -63,4 +65,13 @@ test('a request without a response reports the server as unreachable', async () 
   await expect(api.request('get', '/me')).rejects.toMatchObject({ status: null })
 
   expect(onReachabilityChange).toHaveBeenCalledWith(false)
+})
+
+test("a refused request is not repeated with the next account's token", async () => {
+  const { api, signInAs } = createClient({ access_token: 'revoked' })
+
+  const request = api.request('get', '/me')
+  signInAs(buildUser({ id: 'other-user' }))
+
+  await expect(request).rejects.toMatchObject({ status: 401 })
 })

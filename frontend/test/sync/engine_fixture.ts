@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 
 import { ApiClient } from '@/api/api_client'
 import type { RecordFields } from '@/domain/records'
+import type { FileReference } from '@/sync/cache/file_cache'
 import { SyncEngine } from '@/sync/sync_engine'
 
 import { MemoryServer } from '../../dev/memory_server/memory_server'
@@ -68,9 +69,13 @@ export async function setUpEngine(rows: RowsByType = {}) {
   return { server, device, api, pet, engine, startEngine }
 }
 
-export function createVaccine(engine: SyncEngine, fields: Partial<RecordFields<'vaccines'>> = {}) {
+export function createVaccine(
+  engine: SyncEngine,
+  fields: Partial<RecordFields<'vaccines'>> = {},
+  uploads: FileReference[] = []
+) {
   const vaccine = { ...RECORD_DEFAULTS.vaccines, ...fields }
-  return engine.writer.createRecord('vaccines', SAMPLE_HOUSEHOLD_ID, vaccine)
+  return engine.writer.createRecord('vaccines', SAMPLE_HOUSEHOLD_ID, vaccine, uploads)
 }
 
 export function createPet(engine: SyncEngine) {

@@ -119,3 +119,15 @@ test('a full storage fails the save instead of showing an unsaved record', async
 
   expect(await engine.replica.reader.readRecords('vaccines')).toEqual([])
 })
+
+test("archiving a pet waits for the upload of the pet's earlier record", async () => {
+  const { server, device, engine, pet } = await setUpEngine()
+  jest.spyOn(device.files, 'upload').mockReturnValue(new Promise(() => undefined))
+  const sticker = await engine.fileCache.addFile(SAMPLE_HOUSEHOLD_ID, 'jpg', new Uint8Array([1]))
+  await createVaccine(engine, { sticker_key: sticker.key }, [sticker])
+  await engine.writer.updateRecord('pets', pet, { active: false })
+
+  await engine.sender.sendReadyEdits()
+
+  expect(server.listRequestBodies('patch', '/pets/{id}')).toEqual([])
+})

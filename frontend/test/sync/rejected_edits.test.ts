@@ -65,3 +65,43 @@ test('retrying an edit of a record that another member deleted restores the reco
 
   expect(server.records.listRows('vaccines')).toMatchObject([{ batch: 'A1', deleted_at: null }])
 })
+
+test('a refused record does not keep its pet from being archived', async () => {
+  const { server, engine, pet } = await setUpRejectedVaccine()
+
+  await engine.writer.updateRecord('pets', pet, { active: false })
+  await engine.sender.sendAll()
+
+  expect(server.records.getRow('pets', pet.id).active).toBe(false)
+})
+
+test('correcting a refused edit keeps its fields when the row is not loaded', async () => {
+  const vaccine = buildVaccine()
+  const { server, engine, startEngine } = await setUpEngine({ vaccines: [vaccine] })
+  const stopRefusing = server.refuseRequests('patch', '/vaccines/{id}', 400, VALIDATION_ERROR)
+  await engine.writer.updateRecord('vaccines', vaccine, { batch: 'A1' })
+  await engine.sender.sendAll()
+  stopRefusing()
+  const restartedEngine = await startEngine()
+
+  await restartedEngine.writer.updateRecord('vaccines', vaccine, { is_dismissed: true })
+  await restartedEngine.sender.sendAll()
+
+  expect(server.records.listRows('vaccines')).toMatchObject([{ batch: 'A1', is_dismissed: true }])
+})
+
+test('a restart in the middle of a correction does not bring the old value back', async () => {
+  const { server, device, engine, startEngine } = await setUpEngine()
+  const stopRefusing = server.refuseRequests('post', '/vaccines', 400, VALIDATION_ERROR)
+  await createVaccine(engine)
+  const [vaccine] = await engine.replica.reader.readRecords('vaccines')
+  await engine.writer.updateRecord('vaccines', vaccine!, { batch: 'old' })
+  await engine.sender.sendAll()
+  stopRefusing()
+  jest.spyOn(device.storage, 'multiRemove').mockRejectedValueOnce(new Error('Killed'))
+  await engine.writer.updateRecord('vaccines', vaccine!, { batch: 'new' }).catch(() => undefined)
+
+  await (await startEngine()).sender.sendAll()
+
+  expect(server.records.listRows('vaccines')).toMatchObject([{ batch: 'new' }])
+})

@@ -42,6 +42,7 @@ export class FileCache {
   /** The completed fraction of each running upload or download, by file key. */
   readonly progress = createStore<Record<string, number | undefined>>(() => ({}))
   private readonly downloads = new Map<string, Promise<void>>()
+  private isClosed = false
 
   constructor(private readonly options: FileCacheOptions) {}
 
@@ -101,6 +102,11 @@ export class FileCache {
     return (await this.options.files.getUri(this.getPath(file))) !== null
   }
 
+  /** Discards the downloads that end later, when the account's files may have been erased. */
+  close(): void {
+    this.isClosed = true
+  }
+
   getPath(file: FileReference): string {
     return `${this.getDirectory(file.householdId)}/${file.key}.${file.extension}`
   }
@@ -110,16 +116,21 @@ export class FileCache {
   }
 
   private downloadOnce(file: FileReference): Promise<void> {
-    const { api, files } = this.options
     const download =
       this.downloads.get(file.key) ??
-      this.trackProgress(file, (onProgress) =>
-        api.transfer(`/files/${file.key}`, (request) =>
-          files.download(this.getPath(file), { ...request, onProgress })
-        )
-      ).finally(() => this.downloads.delete(file.key))
+      this.downloadFile(file).finally(() => this.downloads.delete(file.key))
     this.downloads.set(file.key, download)
     return download
+  }
+
+  private async downloadFile(file: FileReference): Promise<void> {
+    const { api, files } = this.options
+    await this.trackProgress(file, (onProgress) =>
+      api.transfer(`/files/${file.key}`, (request) =>
+        files.download(this.getPath(file), { ...request, onProgress })
+      )
+    )
+    if (this.isClosed) await this.deleteFile(file)
   }
 
   private async trackProgress(

@@ -67,8 +67,10 @@ export class Replica {
       if (position?.cursor !== since) return
       if (page.reset_reason) {
         const wasRestored = position.wasRestored || page.reset_reason === 'restored'
-        await this.cursors.updatePosition(householdId, { ...INITIAL_POSITION, wasRestored })
+        // The old cursor outlasts the old rows, so an interrupted reset is requested again.
+        await this.cursors.updatePosition(householdId, { isComplete: false, wasRestored })
         await this.deleteRows(householdId)
+        await this.cursors.updatePosition(householdId, { cursor: null })
       }
       const positionBeforeRows = this.cursors.getPosition(householdId)
       await this.putRows(page.changes)

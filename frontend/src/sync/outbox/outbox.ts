@@ -28,17 +28,28 @@ export class Outbox {
   }
 
   /** Stores the edits in one write, so that either all of them or none are queued. */
-  async append(edits: Omit<OutboxEdit, 'sequence'>[]): Promise<void> {
-    await this.put(edits.map((edit) => ({ ...edit, sequence: this.nextSequence++ })))
+  async append(
+    edits: Omit<OutboxEdit, 'sequence'>[],
+    supersededEdits: OutboxEdit[] = []
+  ): Promise<void> {
+    const sequencedEdits = edits.map((edit) => ({ ...edit, sequence: this.nextSequence++ }))
+    await this.put(sequencedEdits, supersededEdits)
   }
 
-  /** Stores each edit at its `sequence`, replacing the edit that is there. */
-  async put(edits: OutboxEdit[]): Promise<void> {
+  /**
+   * Stores each edit at its `sequence`, replacing the edit that is there. The same write blanks
+   * `supersededEdits`, so that a restart finds either the old edits or the new ones.
+   */
+  async put(edits: OutboxEdit[], supersededEdits: OutboxEdit[] = []): Promise<void> {
     if (edits.length === 0) return
     await this.storage
-      .multiSet(edits.map((edit) => [this.getKey(edit), JSON.stringify(edit)]))
+      .multiSet([
+        ...edits.map((edit): [string, string] => [this.getKey(edit), JSON.stringify(edit)]),
+        ...supersededEdits.map((edit): [string, string] => [this.getKey(edit), 'null'])
+      ])
       .catch(throwStorageError)
-    this.publish([...this.listOtherEdits(edits), ...edits])
+    this.publish([...this.listOtherEdits([...edits, ...supersededEdits]), ...edits])
+    await this.remove(supersededEdits)
   }
 
   async remove(edits: OutboxEdit[]): Promise<void> {

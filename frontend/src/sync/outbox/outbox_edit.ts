@@ -28,9 +28,20 @@ export interface OutboxEdit {
 /** Returns whether `edit` must wait until `earlierEdit` has been accepted. */
 export function dependsOn(edit: OutboxEdit, earlierEdit: OutboxEdit): boolean {
   if (edit.recordId === earlierEdit.recordId) return true
-  const makesRecordWritable =
-    earlierEdit.operation === 'create' ||
-    earlierEdit.operation === 'restore' ||
-    earlierEdit.body.active === true
-  return makesRecordWritable && [edit.petId, edit.body.clinic_id].includes(earlierEdit.recordId)
+  if (refersTo(edit, earlierEdit.recordId)) return makesRecordWritable(earlierEdit)
+  // Once a pet is archived, the server would refuse its records that are still uploading.
+  const isUsedEarlier = refersTo(earlierEdit, edit.recordId) && earlierEdit.rejection === null
+  return isUsedEarlier && makesRecordReadOnly(edit)
+}
+
+function refersTo(edit: OutboxEdit, recordId: string): boolean {
+  return edit.petId === recordId || edit.body.clinic_id === recordId
+}
+
+function makesRecordWritable({ operation, body }: OutboxEdit): boolean {
+  return operation === 'create' || operation === 'restore' || body.active === true
+}
+
+function makesRecordReadOnly({ operation, body }: OutboxEdit): boolean {
+  return operation === 'delete' || body.active === false
 }

@@ -23,12 +23,12 @@ interface OutboxSenderOptions {
 export class OutboxSender {
   /** Sends the edits that are ready. Rejects with the first error that is worth a retry. */
   readonly sendReadyEdits = createCoalescedTask(() => this.sendEdits())
-  private readonly uploadFiles = createCoalescedTask(() => this.uploadQueuedFiles())
+  /** Uploads the queued files, and sends each edit once its files have arrived. */
+  readonly uploadFiles = createCoalescedTask(() => this.uploadQueuedFiles())
   private isStopped = false
 
   constructor(private readonly options: OutboxSenderOptions) {}
 
-  /** Like `sendReadyEdits`, but also uploads the queued files and sends the edits behind them. */
   async sendAll(): Promise<void> {
     await Promise.all([this.sendReadyEdits(), this.uploadFiles()])
   }
@@ -42,7 +42,6 @@ export class OutboxSender {
     const unsentEdits: OutboxEdit[] = []
     const errors: unknown[] = []
     for (const edit of this.options.outbox.listEdits()) {
-      if (this.isStopped) return
       const isReady =
         this.isQueued(edit) &&
         edit.uploads.length === 0 &&
@@ -63,7 +62,6 @@ export class OutboxSender {
     const { outbox, fileCache } = this.options
     const errors: unknown[] = []
     for (const edit of outbox.listEdits()) {
-      if (this.isStopped) return
       if (edit.uploads.length === 0 || !this.isQueued(edit)) continue
       const isUploaded = await this.attempt(edit, errors, async () => {
         for (const file of edit.uploads) {
@@ -103,9 +101,11 @@ export class OutboxSender {
     if (this.isQueued(edit)) await this.options.outbox.put([{ ...edit, rejection }])
   }
 
-  /** Returns false for an edit that is rejected, or that was replaced or discarded meanwhile. */
+  /** Returns false after `stop`, and for an edit that is rejected, replaced or discarded. */
   private isQueued(edit: OutboxEdit): boolean {
-    return edit.rejection === null && this.options.outbox.listEdits().includes(edit)
+    return (
+      !this.isStopped && edit.rejection === null && this.options.outbox.listEdits().includes(edit)
+    )
   }
 }
 

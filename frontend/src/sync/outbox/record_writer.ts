@@ -82,10 +82,13 @@ export class RecordWriter {
   ): Promise<UndoAction> {
     const identity = identifyRecord(recordType, row)
     const [rejectedEdit] = this.listBlockedEdits(row.id)
-    const discardedEdits = rejectedEdit ? await this.discardEdit(rejectedEdit) : []
-    if (rejectedEdit?.operation === 'create') return () => this.outbox.put(discardedEdits)
+    if (rejectedEdit?.operation === 'create') {
+      const unsentEdits = await this.discardEdit(rejectedEdit)
+      return () => this.outbox.put(unsentEdits)
+    }
 
-    await this.outbox.append([this.createEdit('delete', identity)])
+    const discardedEdits = rejectedEdit ? [rejectedEdit] : []
+    await this.outbox.append([this.createEdit('delete', identity)], discardedEdits)
     return () => this.outbox.append([this.createEdit('restore', identity), ...discardedEdits])
   }
 
@@ -96,8 +99,8 @@ export class RecordWriter {
       return this.outbox.put([retriedEdit])
     }
     const [, ...laterEdits] = this.listBlockedEdits(edit.recordId)
-    await this.outbox.append([this.createEdit('restore', edit), retriedEdit, ...laterEdits])
-    await this.outbox.remove([edit, ...laterEdits])
+    const restoration = this.createEdit('restore', edit)
+    await this.outbox.append([restoration, retriedEdit, ...laterEdits], [edit, ...laterEdits])
   }
 
   /** Returns `edit` and, when it creates a record, the edits that need that record. */
@@ -126,17 +129,17 @@ export class RecordWriter {
     correction: Omit<OutboxEdit, 'sequence'>
   ): Promise<void> {
     const [rejectedEdit, ...laterEdits] = blockedEdits as [OutboxEdit, ...OutboxEdit[]]
-    if (rejectedEdit.operation === 'delete' || rejectedEdit.operation === 'restore') {
-      // The user kept the record: a refused deletion is withdrawn, a refused restore retried.
+    // The user kept the record, so a refused deletion is withdrawn.
+    if (rejectedEdit.operation === 'delete') return this.outbox.append([correction], [rejectedEdit])
+
+    const serverRow = await this.findServerRow(rejectedEdit)
+    const canMerge =
+      rejectedEdit.operation === 'create' || (rejectedEdit.operation === 'update' && serverRow)
+    if (!canMerge) {
       await this.outbox.append([correction])
-      if (rejectedEdit.operation === 'restore') return this.retryEdit(rejectedEdit)
-      return this.outbox.remove([rejectedEdit])
+      return this.retryEdit(rejectedEdit)
     }
 
-    const { recordType, recordId, householdId, petId } = rejectedEdit
-    const filter = { householdId, petId: petId ?? undefined }
-    const cachedRows = this.options.cache.peekRows(recordType, filter) ?? []
-    const serverRow = cachedRows.find((row) => row.id === recordId)
     const edits = [...blockedEdits, { ...correction, sequence: rejectedEdit.sequence }]
     const [mergedRow = {}] = applyEdits(serverRow ? [serverRow] : [], edits, this.options.userId)
     const body: EditBody = serverRow ? createPatchBody(serverRow, mergedRow) : { ...mergedRow }
@@ -144,10 +147,21 @@ export class RecordWriter {
       .flatMap((edit) => edit.uploads)
       .filter((file) => Object.values(body).includes(file.key))
     const operation = serverRow ? 'update' : 'create'
-    await this.outbox.put([
-      { ...correction, sequence: rejectedEdit.sequence, operation, body, uploads }
-    ])
-    await this.outbox.remove(laterEdits)
+    const mergedEdit: OutboxEdit = {
+      ...correction,
+      sequence: rejectedEdit.sequence,
+      operation,
+      body,
+      uploads
+    }
+    await this.outbox.put([mergedEdit], laterEdits)
+  }
+
+  private async findServerRow(identity: RecordIdentity): Promise<Row | undefined> {
+    const { recordType, recordId, householdId, petId } = identity
+    const filter = { householdId, petId: petId ?? undefined }
+    await this.options.cache.loadRows(recordType, filter)
+    return this.options.cache.peekRows(recordType, filter)?.find((row) => row.id === recordId)
   }
 
   private createEdit(
