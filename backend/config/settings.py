@@ -111,6 +111,8 @@ CSRF_COOKIE_SECURE = True
 # PostgreSQL and Redis
 
 DATABASES: dict[str, Any] = {"default": env.db_url("DATABASE_URL")}
+# Without the check, each pooled connection fails one request or job after PostgreSQL restarts.
+DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
 DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 1,
     "max_size": env.int("DATABASE_POOL_SIZE", default=10),
