@@ -3,7 +3,7 @@ import { strToU8 } from 'fflate'
 import type { UploadRequest } from '@/platform/file_store'
 
 export interface HttpRequest {
-  method: 'GET' | 'POST'
+  method: string
   url: string
   headers: Record<string, string>
   body?: Uint8Array<ArrayBuffer>

@@ -22,7 +22,7 @@ let device: ReturnType<typeof createHeadlessDevice>
 let runtime: AppRuntime
 
 function createRuntime() {
-  return new AppRuntime(device as ConstructorParameters<typeof AppRuntime>[0], {
+  return new AppRuntime(device, {
     apiUrl: server.url,
     appVersion: '1.0.0'
   })

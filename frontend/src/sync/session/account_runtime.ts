@@ -13,8 +13,10 @@ import { SyncEngine } from '../sync_engine'
 import { SyncScheduler } from '../sync_scheduler'
 import { createId } from './create_id'
 
+export type RuntimeDevice = Pick<DeviceServices, 'storage' | 'secrets' | 'files' | 'notifications'>
+
 interface AccountRuntimeOptions {
-  device: DeviceServices
+  device: RuntimeDevice
   api: ApiClient
   catalog: CatalogStore
   userId: string

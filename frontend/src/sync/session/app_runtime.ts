@@ -4,12 +4,11 @@ import { ApiClient } from '@/api/api_client'
 import type { ErrorBody } from '@/api/api_error'
 import type { Schemas, User } from '@/domain/records'
 import { getLanguage, i18n } from '@/i18n/i18n'
-import type { DeviceServices } from '@/platform/device_services'
 
 import { CatalogStore } from '../cache/catalog_store'
 import { PreferenceStore } from '../storage/preference_store'
 import { DEVICE_PREFERENCES_KEY, parseStoredJson } from '../storage/storage_keys'
-import { AccountRuntime } from './account_runtime'
+import { AccountRuntime, type RuntimeDevice } from './account_runtime'
 
 const SESSION_KEY = 'session'
 
@@ -40,7 +39,7 @@ export class AppRuntime {
   private loadPromise: Promise<void> | null = null
 
   constructor(
-    private readonly device: DeviceServices,
+    private readonly device: RuntimeDevice,
     readonly config: { apiUrl: string; appVersion: string }
   ) {
     this.api = new ApiClient({

@@ -44,12 +44,17 @@ export class LossyProxy {
 
   private async forwardRequest(request: IncomingMessage, response: ServerResponse): Promise<void> {
     const { method = '', url: path = '' } = request
-    const headers = { ...request.headers, connection: 'close' } as Record<string, string>
+    const headers = request.headers as Record<string, string>
     const requestBody = await buffer(request)
     if (this.random.rollPercent(this.lossPercent)) return this.dropConnection(response, 'requests')
 
     const url = this.serverUrl + path
-    const { status, body } = await sendNodeRequest({ method, url, headers, body: requestBody })
+    const { status, body } = await sendNodeRequest({
+      method,
+      url,
+      headers: { ...headers, connection: 'close' },
+      body: requestBody
+    })
     this.onExchange({
       method,
       path,
