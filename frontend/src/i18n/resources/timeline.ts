@@ -21,12 +21,6 @@ export const timeline = defineTranslations({
       summary_other: '{{given}} de {{count}} dadas',
       empty: 'No hubo dosis en este mes'
     },
-    documentTypes: {
-      record: 'Historia clínica',
-      lab: 'Examen de laboratorio',
-      prescription: 'Fórmula',
-      other: 'Otro'
-    },
     expenseCategories: {
       food: 'Comida',
       vet: 'Veterinario',
@@ -55,12 +49,6 @@ export const timeline = defineTranslations({
       summary_one: '{{given}} of {{count}} given',
       summary_other: '{{given}} of {{count}} given',
       empty: 'There were no doses this month'
-    },
-    documentTypes: {
-      record: 'Medical record',
-      lab: 'Lab result',
-      prescription: 'Prescription',
-      other: 'Other'
     },
     expenseCategories: {
       food: 'Food',

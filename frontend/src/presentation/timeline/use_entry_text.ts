@@ -24,7 +24,7 @@ type EntryContent = Pick<EntryText, 'title'> & Partial<EntryText>
 
 /** Returns a stable function that describes a record of any type. */
 export function useEntryText(): (entry: TimelineEntry, species: Species) => EntryText {
-  const { t } = useTranslation(['timeline', 'records', 'dewormings', 'weights'])
+  const { t } = useTranslation(['timeline', 'records', 'dewormings', 'weights', 'documents'])
   const formatters = useFormatters()
   const language = useLanguage()
   const catalog = useCatalog()
@@ -68,7 +68,7 @@ export function useEntryText(): (entry: TimelineEntry, species: Species) => Entr
             details: [formatters.formatTime(record.time), record.amount]
           }
         case 'documents':
-          return { title: record.title, details: [t(`documentTypes.${record.type}`)] }
+          return { title: record.title, details: [t(`documents:types.${record.type}`)] }
         case 'expenses':
           return {
             title: formatters.formatCop(record.amount_cop),
