@@ -48,9 +48,9 @@ export const vetLinks = defineTranslations({
       copied: 'Enlace copiado',
       preview: 'Ver como el veterinario',
       note: 'Cualquiera que tenga el enlace puede leer la historia, con lo que registres después, hasta que venza o lo revoques.',
-      otherPhoneTitle: 'Este teléfono no tiene la dirección',
+      otherPhoneTitle: 'Este celular no tiene la dirección',
       otherPhoneMessage:
-        'Por privacidad, solo queda en el teléfono que creó el enlace, hasta cerrar sesión. El enlace sigue funcionando; para enviarlo desde aquí, crea otro.',
+        'Por privacidad, solo queda en el celular que creó el enlace, hasta cerrar sesión. El enlace sigue funcionando; para enviarlo desde aquí, crea otro.',
       endedTitle: 'Este enlace ya no está disponible',
       endedMessage: 'Venció o alguien lo revocó. Puedes crear otro cuando quieras.'
     },
