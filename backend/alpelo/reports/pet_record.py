@@ -17,6 +17,7 @@ from alpelo.dewormings.models import Deworming
 from alpelo.documents.models import Document
 from alpelo.feeding.models import FeedingSlot
 from alpelo.pets.models import Pet
+from alpelo.reports.dose_totals import find_countable_doses
 from alpelo.reports.due_items import (
     DatedRecord,
     DueItem,
@@ -145,7 +146,7 @@ def _load_card(record: SharedRecord) -> None:
 def _load_treatments(record: SharedRecord) -> None:
     treatments = record.pet.treatment_set.filter(deleted_at=None).order_by("-start", "-created_at")
     given_doses = _group_given_doses(record.pet)
-    counts = count_doses(doses=record.pet.dose_set.all()) if record.is_full else None
+    counts = count_doses(doses=find_countable_doses(pet=record.pet)) if record.is_full else None
     for treatment in treatments:
         entry = TreatmentEntry(
             treatment, given_doses[treatment.id], None if counts is None else counts[treatment.id]

@@ -8,7 +8,6 @@ from django.db.models import F, Q, QuerySet
 from django.utils import timezone, translation
 
 from alpelo.reports.models import Report, ReportStatus
-from alpelo.reports.pdf import render_pdf
 from alpelo.reports.pet_record import load_pet_record
 from alpelo.reports.yearly_report import load_yearly_report
 
@@ -52,6 +51,9 @@ def complete_report(*, report_id: UUID) -> None:
 
 
 def _render_report(report: Report) -> bytes:
+    # API processes import this module to queue the task, and must not load WeasyPrint and Pango.
+    from alpelo.reports.pdf import render_pdf
+
     pet = report.pet
     with (
         translation.override(report.language),

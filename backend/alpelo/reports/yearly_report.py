@@ -10,7 +10,7 @@ from django.db.models import Sum
 
 from alpelo.catalog.data_files import load_catalog_data
 from alpelo.pets.models import Pet
-from alpelo.reports.dose_totals import count_dose_totals
+from alpelo.reports.dose_totals import count_dose_totals, find_countable_doses
 from alpelo.reports.weight_chart import WeightChart, build_weight_chart
 from alpelo.treatments.counts import DoseCounts
 from alpelo.treatments.models import Treatment
@@ -92,7 +92,7 @@ def load_yearly_report(*, pet: Pet, year: int) -> YearlyReport:
         treatments=_build_excerpt(_list_treatments(pet, year)),
         stamp_titles=_build_excerpt(_list_stamp_titles(pet, year)),
         deworming_count=len(dewormings),
-        doses=count_dose_totals(doses=pet.dose_set.filter(due_at__year=year)),
+        doses=count_dose_totals(doses=find_countable_doses(pet=pet).filter(due_at__year=year)),
         weight_chart=build_weight_chart(list(weights)),
         expenses=list(
             expenses.values_list("category").annotate(total=Sum("amount_cop")).order_by("-total")

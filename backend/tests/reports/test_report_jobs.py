@@ -23,7 +23,7 @@ PDF_CONTENT = b"%PDF-1.7 example"
 def render_pdf(monkeypatch: pytest.MonkeyPatch) -> Mock:
     """test_pdfs.py covers the rendering itself."""
     mock = Mock(return_value=PDF_CONTENT)
-    monkeypatch.setattr("alpelo.reports.rendering.render_pdf", mock)
+    monkeypatch.setattr("alpelo.reports.pdf.render_pdf", mock)
     return mock
 
 

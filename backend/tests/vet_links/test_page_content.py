@@ -178,6 +178,16 @@ def test_doses_are_counted_per_treatment(pet: Pet) -> None:
     assert "2 given 1 skipped 1 missed" in read_page(pet)
 
 
+def test_the_remaining_doses_of_an_archived_pet_are_not_missed(pet: Pet) -> None:
+    treatment = create_record(Treatment, pet)
+    for day, given_at in [(1, None), (2, timezone.now()), (3, None), (4, None)]:
+        due_at = datetime(2027, 1, day, tzinfo=UTC)
+        create_record(Dose, pet, treatment=treatment, due_at=due_at, given_at=given_at)
+    save_record(pet, active=False)
+
+    assert "1 given 0 skipped 1 missed" in read_page(pet)
+
+
 def test_the_language_parameter_overrides_the_browser(pet: Pet) -> None:
     create_record(Vaccine, pet, schedule_code="rabies", suggested_next=date(2027, 3, 1))
     _, path = create_link(pet)

@@ -28,7 +28,7 @@ export const settings = defineTranslations({
       locked: 'Con un plan pago'
     },
     yearlyReport: {
-      title: 'Informe del año',
+      title: 'Informe anual',
       subtitle: 'Una página por mascota',
       locked: 'Con el plan Premium'
     },
