@@ -50,7 +50,9 @@ function describePages(page: Page): Promise<string[]> {
     canvases.map((canvas) => {
       const { width, height } = canvas
       const corners = Object.entries({ left: 10, right: width - 10 }).flatMap(([side, x]) => {
-        const [red = 0, green = 0, blue = 0] = canvas.getContext('2d')!.getImageData(x, 10, 1, 1).data
+        const [red = 0, green = 0, blue = 0] = canvas
+          .getContext('2d')!
+          .getImageData(x, 10, 1, 1).data
         if (green > 60 || Math.abs(red - blue) < 200) return []
         return `${red > blue ? 'red' : 'blue'} top ${side}`
       })

@@ -57,7 +57,7 @@ test('adding a document', async ({ server, openPhone, capture, t }) => {
   await captureAt(/0458812\.pdf/, 'form_pdf', true)
   await phone.goOffline()
   await getButton(page, t('records:types.documents.save')).click()
-  await captureAt(t('sync:badge.pending'), 'list_pending', true)
+  await captureAt(t('sync:badge.pending'), 'list_pending')
   await phone.goOnline()
   await getButton(page, t('sync:badge.rejected')).click()
   await captureAt(t('documents:viewer.unreadableTitle'), 'viewer_refused')
@@ -71,7 +71,9 @@ test('reading documents', async ({ server, openPhone, capture, t }) => {
   const pet = await household.createRecord('pets')
   const phone = await openPhone(household.owner)
   const { page } = phone
-  const pdf = await createPdf((await createPhotos(page)).map(({ buffer }) => new Uint8Array(buffer)))
+  const pdf = await createPdf(
+    (await createPhotos(page)).map(({ buffer }) => new Uint8Array(buffer))
+  )
   const documents = [
     ['Historia del criadero', 'record', pdf],
     ['Póliza', 'other', pdf],
@@ -112,7 +114,7 @@ test('reading documents', async ({ server, openPhone, capture, t }) => {
   await expect(page.getByText(t('documents:password.wrong'))).toBeVisible()
   await capture(page, 'viewer_wrong_password')
   await goBack()
-  await capture(page, 'list', { isFullHeight: true })
+  await capture(page, 'list')
 
   await getButton(page, t('records:types.documents.add')).click()
   await expect(getButton(page, t('documents:limit.action'))).toBeVisible()

@@ -4,7 +4,7 @@ export const documents = defineTranslations({
   es: {
     types: {
       record: 'Historia clínica',
-      lab: 'Examen de laboratorio',
+      lab: 'Laboratorio',
       prescription: 'Fórmula médica',
       other: 'Otro'
     },
@@ -12,15 +12,15 @@ export const documents = defineTranslations({
     pageCount_other: '{{count}} páginas',
     pageNumber: 'Página {{pageNumber}}',
     pagePosition: 'Página {{pageNumber}} de {{pageCount}}',
-    cameraHint: 'Pon la hoja completa dentro del marco',
-    stored: 'En este teléfono',
+    cameraHint: 'Encuadra la hoja completa',
+    stored: 'En este celular',
     notStored: 'Sin descargar',
     uploading: 'Subiendo… {{percent}} %',
     downloading: 'Descargando… {{percent}} %',
     list: {
       filter: 'Filtrar por tipo',
       allTypes: 'Todos',
-      note: 'Llevas {{count}} de los {{limit}} documentos que permite el plan. Los que abres quedan en el teléfono para verlos sin conexión.',
+      note: 'Llevas {{count}} y el plan permite {{limit}} por mascota. Los que abres quedan en el celular para verlos sin conexión.',
       emptyTitle: 'Aún no hay documentos',
       emptyMessage: 'Aquí quedan los exámenes, las fórmulas y la historia clínica de {{name}}.'
     },
@@ -37,7 +37,7 @@ export const documents = defineTranslations({
     },
     form: {
       title: 'Título',
-      titlePlaceholder: 'Cuadro hemático',
+      titlePlaceholder: 'Por ejemplo, cuadro hemático',
       type: 'Tipo',
       replaceFile: 'Reemplazar el archivo',
       pagesHint: 'Toca una página para girarla, moverla o repetirla.',
@@ -61,7 +61,7 @@ export const documents = defineTranslations({
       delete: 'Eliminar documento',
       deleted: 'Documento eliminado',
       notDownloaded:
-        'Este documento aún no está en el teléfono. Ábrelo una vez con internet y quedará guardado.',
+        'Este documento aún no está en el celular. Ábrelo una vez con internet y quedará guardado.',
       unreadableTitle: 'No pudimos mostrar este PDF',
       unreadableMessage: 'Puede estar dañado. Compártelo para abrirlo con otra app.'
     },
@@ -109,7 +109,7 @@ export const documents = defineTranslations({
     list: {
       filter: 'Filter by type',
       allTypes: 'All',
-      note: 'You have {{count}} of the {{limit}} documents that the plan allows. The ones you open stay on the phone for reading offline.',
+      note: 'You have {{count}}, and the plan allows {{limit}} per pet. The ones you open stay on the phone for reading offline.',
       emptyTitle: 'No documents yet',
       emptyMessage: 'This is where {{name}}’s lab results, prescriptions and records go.'
     },
@@ -125,7 +125,7 @@ export const documents = defineTranslations({
     },
     form: {
       title: 'Title',
-      titlePlaceholder: 'Blood count',
+      titlePlaceholder: 'For example, blood count',
       type: 'Type',
       replaceFile: 'Replace the file',
       pagesHint: 'Tap a page to rotate, move or retake it.',

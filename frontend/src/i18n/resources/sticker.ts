@@ -11,7 +11,7 @@ export const sticker = defineTranslations({
     openPhoto: 'Ver la foto del sticker',
     scanAgain: 'Escanear de nuevo',
     removePhoto: 'Quitar la foto',
-    photoOffline: 'La foto del sticker aún no está en este teléfono. Conéctate para verla.',
+    photoOffline: 'La foto del sticker aún no está en este celular. Conéctate para verla.',
     outcomes: {
       complete: {
         title: 'Leímos el sticker',

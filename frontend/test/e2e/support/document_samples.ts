@@ -1,10 +1,9 @@
 import { execFileSync } from 'node:child_process'
 import { readFile } from 'node:fs/promises'
-import path from 'node:path'
 
 import type { Locator, Page } from '@playwright/test'
 
-import { REPOSITORY_DIRECTORY } from '../../../dev/scripts/project_paths'
+import { BACKEND_DIRECTORY } from '../../../dev/scripts/project_paths'
 
 export interface SampleFile {
   name: string
@@ -79,8 +78,10 @@ export function encryptPdf(bytes: Uint8Array, password: string): Buffer {
     'pikepdf.open(io.BytesIO(sys.stdin.buffer.read())).save(output, encryption=encryption)',
     'sys.stdout.buffer.write(output.getvalue())'
   ].join('\n')
-  const pythonPath = path.join(REPOSITORY_DIRECTORY, 'backend/.venv/bin/python')
-  return execFileSync(pythonPath, ['-c', script, password], { input: bytes })
+  return execFileSync('poetry', ['run', 'python', '-c', script, password], {
+    cwd: BACKEND_DIRECTORY,
+    input: bytes
+  })
 }
 
 export async function chooseFiles(button: Locator, files: SampleFile[]): Promise<void> {

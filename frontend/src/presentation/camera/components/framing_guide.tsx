@@ -5,7 +5,7 @@ import { BAR_MAXIMUM_FONT_SCALE, colors, radius, spacing } from '@/theme/tokens'
 
 import { AppText } from '../../components/app_text'
 
-const CORNER_ROTATIONS = [
+const CORNER_POSITIONS = [
   { top: 0, left: 0, transform: [{ rotate: '0deg' }] },
   { top: 0, right: 0, transform: [{ rotate: '90deg' }] },
   { bottom: 0, right: 0, transform: [{ rotate: '180deg' }] },
@@ -20,8 +20,8 @@ export interface FramingGuideProps {
 export function FramingGuide({ shape, hint }: FramingGuideProps): ReactNode {
   return (
     <View style={styles.layer}>
-      <View style={styles[shape]}>
-        {CORNER_ROTATIONS.map((position, index) => (
+      <View style={[styles.frame, styles[shape]]}>
+        {CORNER_POSITIONS.map((position, index) => (
           <View key={index} style={[styles.corner, position]} />
         ))}
       </View>
@@ -44,8 +44,11 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.lg,
     padding: spacing.xl,
+    overflow: 'hidden',
     pointerEvents: 'none'
   },
+  // The shadow's spread dims everything outside the frame.
+  frame: { borderRadius: radius.card, boxShadow: `0 0 0 600px ${colors.backdrop}` },
   sticker: { aspectRatio: 1.7 },
   page: { flex: 1 },
   corner: {
@@ -55,7 +58,7 @@ const styles = StyleSheet.create({
     borderTopWidth: 4,
     borderLeftWidth: 4,
     borderTopLeftRadius: radius.card,
-    borderColor: colors.onPrimary
+    borderColor: colors.highlight
   },
   hint: {
     alignSelf: 'center',

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next'
 import type { PickedFile } from '@/platform/media_picker'
 
 import { IconButton } from '../../components/icon_button'
-import { RecordRow } from '../../components/record_row'
+import { MenuGroup } from '../../components/menu_group'
+import { MenuRow } from '../../components/menu_row'
 import { RECORD_KINDS } from '../../records/record_kinds'
 import { useDocumentSummary } from '../use_document_summary'
 
@@ -18,17 +19,19 @@ export function ImportedPdfRow({ file, onRemove }: ImportedPdfRowProps): ReactNo
   const { t } = useTranslation()
   const getSummary = useDocumentSummary()
   return (
-    <RecordRow
-      {...RECORD_KINDS.documents}
-      title={file.name}
-      lines={[getSummary({ pages: null, bytes: file.byteCount })]}
-      trailing={
-        <IconButton
-          icon={X}
-          label={t('actions.removeItem', { item: file.name })}
-          onPress={onRemove}
-        />
-      }
-    />
+    <MenuGroup>
+      <MenuRow
+        {...RECORD_KINDS.documents}
+        title={file.name}
+        subtitle={getSummary({ pages: null, bytes: file.byteCount })}
+        trailing={
+          <IconButton
+            icon={X}
+            label={t('actions.removeItem', { item: file.name })}
+            onPress={onRemove}
+          />
+        }
+      />
+    </MenuGroup>
   )
 }

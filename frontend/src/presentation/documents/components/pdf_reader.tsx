@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { useDevice } from '@/platform/device_context'
 import { colors, radius, spacing } from '@/theme/tokens'
@@ -32,11 +32,13 @@ export function PdfReader({ uri }: PdfReaderProps): ReactNode {
   if (status === 'locked') return <PasswordPrompt wrongPassword={password} onSubmit={tryPassword} />
   if (status === 'unreadable') {
     return (
-      <EmptyState
-        illustration="error"
-        title={t('viewer.unreadableTitle')}
-        message={t('viewer.unreadableMessage')}
-      />
+      <ScrollView contentContainerStyle={styles.notice}>
+        <EmptyState
+          illustration="error"
+          title={t('viewer.unreadableTitle')}
+          message={t('viewer.unreadableMessage')}
+        />
+      </ScrollView>
     )
   }
   return (
@@ -61,6 +63,7 @@ export function PdfReader({ uri }: PdfReaderProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  notice: { flexGrow: 1 },
   reader: { flex: 1, backgroundColor: colors.neutralTint },
   position: {
     position: 'absolute',

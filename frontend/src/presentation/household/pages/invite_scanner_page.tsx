@@ -12,7 +12,7 @@ import { playHaptic } from '../../components/haptics'
 import { Page } from '../../components/page'
 import { useAction } from '../../errors/use_action'
 import type { PageProps } from '../../navigation/screen_definition'
-import { useCameraPermission } from '../use_camera_permission'
+import { useCameraPermission } from '../../camera/use_camera_permission'
 
 export function InviteScannerPage({ navigation }: PageProps<'InviteScanner'>): ReactNode {
   const { t } = useTranslation(['household', 'common'])
