@@ -1246,6 +1246,102 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /households/{id}/active-pets:
+    post:
+      operationId: households_active_pets_create
+      description: Keeps `pet_ids` active and makes the other unarchived pets read-only.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - households
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PetSelectionRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /households/{id}/purchases:
+    post:
+      operationId: households_purchases_create
+      description: |-
+        Verifies a receipt with its store and updates the plan. Repeating it is harmless.
+
+        400 `receipt_invalid`, 409 `purchase_of_other_household`, 503 `store_unavailable`.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - households
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReceiptRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Subscription'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /households/{id}/subscription:
+    get:
+      operationId: households_subscription_retrieve
+      description: Returns the subscription that pays for the household or waits for
+        a payment, if any.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - households
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SubscriptionState'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /households/{id}/transfer:
     post:
       operationId: households_transfer_create
@@ -4391,6 +4487,16 @@ components:
       - id
       - name
       - species
+    PetSelectionRequest:
+      type: object
+      properties:
+        pet_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - pet_ids
     PlanDefinition:
       type: object
       properties:
@@ -4420,12 +4526,17 @@ components:
             - yearly_report
             type: string
             x-spec-enum-id: c7cdfb72156ef69f
+        products:
+          type: array
+          items:
+            $ref: '#/components/schemas/StoreProduct'
       required:
       - code
       - features
       - is_vet_link_limit_per_pet
       - limits
       - name
+      - products
     PlanLimits:
       type: object
       properties:
@@ -4476,6 +4587,24 @@ components:
       required:
       - identity_token
       - nonce
+    ReceiptRequest:
+      type: object
+      properties:
+        store:
+          enum:
+          - apple
+          - google
+          type: string
+          x-spec-enum-id: 760ca6bbaa2d822d
+        receipt:
+          type: string
+          minLength: 1
+          description: Apple's transaction id or Google's purchase token.
+          maxLength: 2000
+          pattern: ^[A-Za-z0-9_-][A-Za-z0-9._-]*$
+      required:
+      - receipt
+      - store
     RefreshRequest:
       type: object
       properties:
@@ -4810,6 +4939,21 @@ components:
       required:
       - codes
       - species
+    StoreProduct:
+      type: object
+      properties:
+        id:
+          type: string
+          description: The product's id in both stores.
+        period:
+          enum:
+          - monthly
+          - yearly
+          type: string
+          x-spec-enum-id: 625c23d2df16af9c
+      required:
+      - id
+      - period
     StoredFile:
       type: object
       properties:
@@ -4838,6 +4982,48 @@ components:
       - content_type
       - key
       - pages
+    Subscription:
+      type: object
+      properties:
+        store:
+          enum:
+          - apple
+          - google
+          type: string
+          x-spec-enum-id: 760ca6bbaa2d822d
+        status:
+          enum:
+          - active
+          - grace
+          - suspended
+          - pending
+          - ended
+          type: string
+          x-spec-enum-id: dd5ec526ef7ecdcd
+        product_id:
+          type: string
+          maxLength: 64
+        renewal_product_id:
+          type: string
+          maxLength: 64
+        expires_at:
+          type: string
+          format: date-time
+      required:
+      - expires_at
+      - product_id
+      - renewal_product_id
+      - status
+      - store
+    SubscriptionState:
+      type: object
+      properties:
+        subscription:
+          allOf:
+          - $ref: '#/components/schemas/Subscription'
+          nullable: true
+      required:
+      - subscription
     SyncChanges:
       type: object
       description: The changed rows by record type. A type without changes is absent.

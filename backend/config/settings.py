@@ -192,6 +192,8 @@ RATE_LIMITS = {
     "sign_in_code_per_email_daily": (20, timedelta(days=1)),
     "sign_in_code_per_client": (30, timedelta(minutes=15)),
     "nonce_per_client": (120, timedelta(minutes=15)),
+    "receipt_per_user": (60, timedelta(hours=1)),
+    "store_notification_per_client": (300, timedelta(minutes=1)),
     "feedback_per_user": (10, timedelta(hours=1)),
     "report_per_user": (60, timedelta(hours=1)),
 }

@@ -32,3 +32,8 @@ APPLE_JWKS_URL = GOOGLE_JWKS_URL = f"{PUBLIC_URL}/dev/identity-keys"
 APPLE_AUTH_URL = f"{PUBLIC_URL}/dev/apple"
 APPLE_SIGN_IN_PRIVATE_KEY = generate_es256_private_key()
 GOOGLE_CLIENT_IDS = ["development-client"]
+
+# dev/store.py stands in for the App Store. Google Play has no credentials, so it is refused.
+APP_STORE_API_URL = APP_STORE_SANDBOX_API_URL = f"{PUBLIC_URL}/dev/store"
+APP_STORE_ISSUER_ID = APP_STORE_KEY_ID = "development"
+APP_STORE_PRIVATE_KEY = generate_es256_private_key()

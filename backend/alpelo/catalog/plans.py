@@ -36,12 +36,18 @@ class Feature(models.TextChoices):
     YEARLY_REPORT = "yearly_report"
 
 
+class StoreProduct(TypedDict):
+    id: str
+    period: str
+
+
 class PlanDefinition(TypedDict):
     code: str
     name: dict[str, str]
     limits: dict[str, int]
     is_vet_link_limit_per_pet: bool
     features: list[str]
+    products: list[StoreProduct]
 
 
 def get_plans() -> list[PlanDefinition]:
@@ -51,6 +57,10 @@ def get_plans() -> list[PlanDefinition]:
 
 def get_plan(plan: str) -> PlanDefinition:
     return next(definition for definition in get_plans() if definition["code"] == plan)
+
+
+def get_plans_by_product_id() -> dict[str, str]:
+    return {product["id"]: plan["code"] for plan in get_plans() for product in plan["products"]}
 
 
 def get_limit(*, plan: str, limit: Limit) -> int:

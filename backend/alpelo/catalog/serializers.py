@@ -40,12 +40,18 @@ class PlanLimitsSerializer(serializers.Serializer[Any]):
         return {name: serializers.IntegerField() for name in Limit.values}
 
 
+class StoreProductSerializer(serializers.Serializer[Any]):
+    id = serializers.CharField(help_text="The product's id in both stores.")
+    period = serializers.ChoiceField(["monthly", "yearly"])
+
+
 class PlanDefinitionSerializer(serializers.Serializer[Any]):
     code = serializers.ChoiceField(Plan.choices)
     name = LocalizedTextSerializer()
     limits = PlanLimitsSerializer()
     is_vet_link_limit_per_pet = serializers.BooleanField()
     features = serializers.ListField(child=serializers.ChoiceField(Feature.choices))
+    products = StoreProductSerializer(many=True)
 
 
 def create_data_choice_field(key: str, column: str, **options: Any) -> serializers.ChoiceField:
