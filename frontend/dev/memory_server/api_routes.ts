@@ -1,5 +1,6 @@
 import type { Route } from './route'
 import { accountRoutes } from './routes/account_routes'
+import { billingRoutes } from './routes/billing_routes'
 import { doseRoutes } from './routes/dose_routes'
 import { fileRoutes } from './routes/file_routes'
 import { householdRoutes } from './routes/household_routes'
@@ -12,6 +13,7 @@ import { vetLinkRoutes } from './routes/vet_link_routes'
 export const API_ROUTES: Route[] = [
   ...accountRoutes,
   ...settingsRoutes,
+  ...billingRoutes,
   ...doseRoutes,
   ...vetLinkRoutes,
   ...reportRoutes,

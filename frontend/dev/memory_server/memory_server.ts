@@ -31,6 +31,7 @@ export class MemoryServer implements ServerState {
   readonly files = new Map<string, FileContent>()
   readonly invitesByToken = new Map<string, Schemas['Invite']>()
   readonly vetLinks = new Map<string, Schemas['VetLink']>()
+  readonly subscriptions = new Map<string, Schemas['Subscription']>()
   catalog = loadCatalog()
 
   private isReachable = true

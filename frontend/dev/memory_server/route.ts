@@ -20,6 +20,8 @@ export interface ServerState {
   files: Map<string, FileContent>
   invitesByToken: Map<string, Schemas['Invite']>
   vetLinks: Map<string, Schemas['VetLink']>
+  /** By household id. */
+  subscriptions: Map<string, Schemas['Subscription']>
   catalog: Catalog
 }
 

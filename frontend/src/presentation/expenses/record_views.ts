@@ -1,7 +1,10 @@
 import type { RecordViews } from '../records/record_views'
+import { ExpensesTab } from './components/expenses_tab'
+import { ExpenseDetailPage } from './pages/expense_detail_page'
+import { ExpenseFormPage } from './pages/expense_form_page'
 
 export const EXPENSE_VIEWS: RecordViews<'expenses'> = {
-  Tab: () => null,
-  Form: () => null,
-  Detail: () => null
+  Tab: ExpensesTab,
+  Form: ExpenseFormPage,
+  Detail: ExpenseDetailPage
 }

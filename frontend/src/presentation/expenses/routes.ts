@@ -1,5 +1,10 @@
-import { type ScreenDefinition } from '../navigation/screen_definition'
+import { defineScreen, type ScreenDefinition } from '../navigation/screen_definition'
+import { ExpenseTotalsPage } from './pages/expense_totals_page'
 
-export type ExpenseRoutes = Record<never, never>
+export type ExpenseRoutes = {
+  ExpenseTotals: { petId?: string }
+}
 
-export const EXPENSE_SCREENS: ScreenDefinition[] = []
+export const EXPENSE_SCREENS: ScreenDefinition[] = [
+  defineScreen('ExpenseTotals', ExpenseTotalsPage)
+]

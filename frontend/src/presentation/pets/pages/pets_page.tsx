@@ -11,13 +11,14 @@ import { EmptyState } from '../../components/empty_state'
 import { Fab } from '../../components/fab'
 import { Page } from '../../components/page'
 import { useAction } from '../../errors/use_action'
+import { TotalsLink } from '../../expenses/components/totals_link'
 import { PetSelectionBanner } from '../../plans/components/pet_selection_banner'
 import { useMemberName } from '../../records/use_member_name'
 import { PetSection } from '../components/pet_section'
 import { useAddPet } from '../use_add_pet'
 
 export function PetsPage(): ReactElement {
-  const { t } = useTranslation(['pets', 'common'])
+  const { t } = useTranslation(['pets', 'common', 'expenses'])
   const { household, isOwner } = useHousehold()
   const ownerName = useMemberName()(household.owner_id)
   const syncNow = useSyncNow()
@@ -57,6 +58,7 @@ export function PetsPage(): ReactElement {
         pets={inactivePets.filter((pet) => !pet.is_deactivated_by_plan)}
       />
       <ClinicsSection />
+      {pets.length > 0 && <TotalsLink heading={t('expenses:totals.heading')} />}
     </Page>
   )
 }

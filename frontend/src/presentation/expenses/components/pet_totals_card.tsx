@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { listTotalsBy, sumAmounts } from '@/domain/expense_totals'
+import type { Expense, Pet } from '@/domain/records'
+import { colors } from '@/theme/tokens'
+
+import { AppText } from '../../components/app_text'
+import { Card } from '../../components/card'
+import { PetPhoto } from '../../records/components/pet_photo'
+import { TotalRow } from './total_row'
+
+interface PetTotalsCardProps {
+  expenses: Expense[]
+  pets: Pet[]
+}
+
+export function PetTotalsCard({ expenses, pets }: PetTotalsCardProps): ReactNode {
+  const { t } = useTranslation('expenses')
+  const periodAmountCop = sumAmounts(expenses)
+
+  return (
+    <Card>
+      <AppText variant="section" role="heading">
+        {t('totals.byPet')}
+      </AppText>
+      {listTotalsBy(expenses, 'pet_id').map(({ key, amountCop }) => {
+        const pet = pets.find(({ id }) => id === key)
+        return (
+          pet && (
+            <TotalRow
+              key={key}
+              leading={<PetPhoto pet={pet} size={36} />}
+              name={pet.name}
+              amountCop={amountCop}
+              fraction={amountCop / periodAmountCop}
+              color={colors.primary}
+            />
+          )
+        )
+      })}
+    </Card>
+  )
+}
