@@ -4,13 +4,13 @@ import { renderApp } from '../support/render_app'
 import { buildExpense, buildPet } from '../support/row_builders'
 
 const toby = buildPet()
-const luna = buildPet({ id: '00000000-0000-4000-8000-100000000001', name: 'Luna' })
+const luna = buildPet({ name: 'Luna' })
 const rows = {
   pets: [toby, luna],
   expenses: [
-    buildExpense({ on: '2027-01-01', amount_cop: 45_000, category: 'food' }),
-    buildExpense({ on: '2027-01-12', amount_cop: 85_000, category: 'vet' }),
-    buildExpense({ on: '2026-12-31', amount_cop: 7000, category: 'grooming' }),
+    buildExpense({ on: '2027-01-01', amount_cop: 45_000, category: 'food', pet_id: toby.id }),
+    buildExpense({ on: '2027-01-12', amount_cop: 85_000, category: 'vet', pet_id: toby.id }),
+    buildExpense({ on: '2026-12-31', amount_cop: 7000, category: 'grooming', pet_id: toby.id }),
     buildExpense({ on: '2027-01-05', amount_cop: 20_000, category: 'food', pet_id: luna.id })
   ]
 }

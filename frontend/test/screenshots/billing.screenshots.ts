@@ -159,5 +159,6 @@ test('expenses', async ({ server, openPhone, capture, t }) => {
   await click(page, t('expenses:totals.previous.year'))
   await capture(page, 'totals_pet_year', { isFullHeight: true })
   await click(page, t('common:actions.back'))
-  await capture(page, 'expenses_paid', { isFullHeight: true })
+  await page.getByText(t('expenses:totals.open')).scrollIntoViewIfNeeded()
+  await capture(page, 'expenses_paid')
 })

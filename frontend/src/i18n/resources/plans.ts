@@ -65,19 +65,19 @@ export const plans = defineTranslations({
       heading: 'Cambia de plan',
       title: '¿Cambiar la suscripción?',
       message:
-        'Este hogar ya tiene una suscripción en {{store}}. Si se compró con la cuenta de la tienda de este teléfono, se reemplaza. Si no, hay que cancelarla allí para no pagar dos veces.'
+        'Este hogar ya tiene una suscripción en {{store}}. Si se compró con la cuenta de la tienda de este celular, se reemplaza. Si no, hay que cancelarla allí para no pagar dos veces.'
     },
     outcomes: {
       active: '¡Listo! El plan ya está activo para todo el hogar.',
       scheduled: 'Listo. El cambio se aplica en la próxima renovación.',
-      pending: 'El pago está pendiente. El plan se activa solo cuando la tienda lo apruebe.',
+      pending:
+        'El pago está pendiente. El plan se activa automáticamente cuando la tienda lo apruebe.',
       unconfirmed:
         'La tienda recibió tu compra, pero falta activarla. No vuelvas a pagar: seguiremos intentando.',
       cancelled: 'Cancelaste la compra. No se cobró nada.',
       store_unavailable: 'No pudimos comunicarnos con la tienda. Inténtalo de nuevo en un momento.',
       product_unavailable: 'La tienda no ofrece este plan en este momento.',
-      already_owned:
-        'Tu cuenta de la tienda ya tiene este plan. Usa Restaurar compras, al final de esta pantalla.',
+      already_owned: 'Tu cuenta de la tienda ya tiene este plan. Usa Restaurar compras, más abajo.',
       other_household:
         'Tu cuenta de la tienda ya tiene una suscripción comprada para otro hogar. Cámbiala en Administrar suscripción, o paga este hogar con otra cuenta.',
       unknown: 'La tienda no completó la compra. Revisa tu medio de pago e inténtalo de nuevo.'
@@ -277,8 +277,7 @@ export const plans = defineTranslations({
       cancelled: 'You cancelled the purchase. Nothing was charged.',
       store_unavailable: 'We could not reach the store. Try again in a moment.',
       product_unavailable: 'The store does not offer this plan right now.',
-      already_owned:
-        'Your store account already has this plan. Use Restore purchases, at the end of this screen.',
+      already_owned: 'Your store account already has this plan. Use Restore purchases, below.',
       other_household:
         'Your store account already has a subscription bought for another household. Change it in Manage subscription, or pay for this household with another account.',
       unknown: 'The store did not complete the purchase. Check your payment method and try again.'

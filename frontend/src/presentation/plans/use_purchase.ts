@@ -70,8 +70,8 @@ export function usePurchase(subscription: Subscription | null): Purchase {
 
   const purchase = useAction(async (productId: string) => {
     if (outcome?.transaction) return confirmPayment(outcome.transaction, outcome.productId)
-    if (!(await confirmPlanChange())) return
     setLastOutcome(null)
+    if (!(await confirmPlanChange())) return
     const result = await billing.purchase(productId, household.id)
     if (result.status === 'purchased') return confirmPayment(result.transaction, productId)
     setLastOutcome({

@@ -1,7 +1,12 @@
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { CURRENT_MONTH, filterByPeriod, type PeriodUnit } from '@/domain/expense_totals'
+import {
+  CURRENT_MONTH,
+  filterByPeriod,
+  type Period,
+  type PeriodUnit
+} from '@/domain/expense_totals'
 import type { Expense } from '@/domain/records'
 import { usePets } from '@/sync/hooks/use_household'
 
@@ -17,16 +22,21 @@ const UNITS: PeriodUnit[] = ['month', 'year']
 
 interface ExpenseTotalsProps {
   expenses: Expense[]
-  initialPetId: string | undefined
+  initialPetId?: string
+  initialPeriod?: Period
 }
 
 /** One period's totals by category and by pet, for the household or for one pet. */
-export function ExpenseTotals({ expenses, initialPetId }: ExpenseTotalsProps): ReactNode {
+export function ExpenseTotals({
+  expenses,
+  initialPetId,
+  initialPeriod = CURRENT_MONTH
+}: ExpenseTotalsProps): ReactNode {
   const { t } = useTranslation('expenses')
   const today = useToday()
   const pets = usePets().filter((pet) => expenses.some(({ pet_id }) => pet_id === pet.id))
   const [chosenPetId, setChosenPetId] = useState(initialPetId)
-  const [period, setPeriod] = useState(CURRENT_MONTH)
+  const [period, setPeriod] = useState(initialPeriod)
   const petId = pets.find(({ id }) => id === chosenPetId)?.id
   const petExpenses = petId ? expenses.filter(({ pet_id }) => pet_id === petId) : expenses
   const periodExpenses = filterByPeriod(petExpenses, period, today)

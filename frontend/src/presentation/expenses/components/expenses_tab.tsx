@@ -41,7 +41,7 @@ export function ExpensesTab({ pet }: RecordTabProps): ReactNode {
                   variant="tinted"
                   size="small"
                   label={t('totals.open')}
-                  onPress={() => navigation.navigate('ExpenseTotals', { petId: pet.id })}
+                  onPress={() => navigation.navigate('ExpenseTotals', { petId: pet.id, period })}
                 />
               </PeriodChartCard>
             ) : (

@@ -25,7 +25,11 @@ export function ExpenseTotalsPage({ route }: PageProps<'ExpenseTotals'>): ReactN
     <Page title={t('totals.title')} onRefresh={syncNow}>
       {hasTotals ? (
         <LoadBoundary state={expenses}>
-          <ExpenseTotals expenses={expenses.rows} initialPetId={route.params.petId} />
+          <ExpenseTotals
+            expenses={expenses.rows}
+            initialPetId={route.params.petId}
+            initialPeriod={route.params.period}
+          />
         </LoadBoundary>
       ) : (
         <LockedState

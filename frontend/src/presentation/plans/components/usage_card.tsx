@@ -14,26 +14,32 @@ import { Card } from '../../components/card'
 import { Meter } from '../../components/meter'
 import { Note } from '../../components/note'
 import { useAppNavigation } from '../../navigation/use_app_navigation'
+import { useVetLinks } from '../../vet_links/use_vet_links'
 
 export function UsageCard(): ReactNode {
   const { t } = useTranslation('plans')
   const { formatDecimal } = useFormatters()
   const navigation = useAppNavigation()
   const { household, isOwner } = useHousehold()
-  const { limits } = usePlan()
+  const { limits, is_vet_link_limit_per_pet } = usePlan()
   const pets = usePets()
   const members = useMembers()
   const { clinics } = useClinics()
   const { rows: documents } = useRecords('documents', { householdId: household.id })
-  const documentCounts = pets.map(
-    (pet) => documents.filter(({ pet_id }) => pet_id === pet.id).length
-  )
+  // Only owners can list the links, and only online.
+  const { data: links } = useVetLinks()
+  const countLargestPerPet = (rows: { pet_id: string }[]): number =>
+    Math.max(0, ...pets.map((pet) => rows.filter(({ pet_id }) => pet_id === pet.id).length))
   const usages: { name: LimitName; count: number }[] = [
     { name: 'active_pets', count: pets.filter((pet) => pet.active).length },
     { name: 'members', count: members.length },
     { name: 'clinics', count: clinics.length },
-    { name: 'documents_per_pet', count: Math.max(0, ...documentCounts) }
+    { name: 'documents_per_pet', count: countLargestPerPet(documents) }
   ]
+  if (links) {
+    const count = is_vet_link_limit_per_pet ? countLargestPerPet(links) : links.length
+    usages.push({ name: 'vet_links', count })
+  }
 
   return (
     <Card>

@@ -39,6 +39,8 @@ export function PlanPage(): ReactNode {
             title={t(household.plan === 'free' ? 'upgrade.title' : 'change.heading')}
           />
           <OfferSection subscriptionQuery={subscriptionQuery} />
+          <LegalLinks />
+          <SubscriptionMenu subscription={subscription} />
         </>
       ) : (
         <Banner message={t('ownersOnly', { name: ownerName })} />
@@ -48,8 +50,6 @@ export function PlanPage(): ReactNode {
       <SectionHeader title={t('comparison.title')} />
       <PlanComparison />
       <Note text={t('comparison.note')} />
-      {isOwner && <SubscriptionMenu subscription={subscription} />}
-      <LegalLinks />
     </Page>
   )
 }
