@@ -5,6 +5,7 @@ from alpelo.catalog.plans import Limit
 from alpelo.clinics.models import Clinic
 from alpelo.households.models import Household
 from alpelo.sync.writes import HouseholdWrite
+from alpelo.visits.services import refresh_deleted_clinic_name
 
 
 def get_clinics(*, household: Household) -> QuerySet[Clinic]:
@@ -26,9 +27,15 @@ def save_clinic(*, write: HouseholdWrite, clinic: Clinic) -> None:
     write.save(clinic)
 
 
+def delete_clinic(*, write: HouseholdWrite, clinic: Clinic) -> None:
+    write.delete(clinic)
+    refresh_deleted_clinic_name(write=write, clinic=clinic)
+
+
 def restore_clinic(*, write: HouseholdWrite, clinic: Clinic) -> None:
     """Undo the deletion of `clinic`. An emergency clinic chosen since then keeps that role."""
     if get_clinics(household=write.household).filter(emergency=True).exists():
         clinic.emergency = False
     clinic.deleted_at = None
     write.save(clinic)
+    refresh_deleted_clinic_name(write=write, clinic=clinic)

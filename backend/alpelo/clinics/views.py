@@ -1,6 +1,6 @@
 from alpelo.clinics.models import Clinic
 from alpelo.clinics.serializers import ClinicSerializer
-from alpelo.clinics.services import enforce_clinic_limit, restore_clinic, save_clinic
+from alpelo.clinics.services import delete_clinic, enforce_clinic_limit, restore_clinic, save_clinic
 from alpelo.households.models import Role
 from alpelo.sync.viewsets import RecordViewSet
 from alpelo.sync.writes import HouseholdWrite
@@ -16,6 +16,9 @@ class ClinicViewSet(RecordViewSet[Clinic]):
 
     def save_record(self, write: HouseholdWrite, record: Clinic) -> None:
         save_clinic(write=write, clinic=record)
+
+    def delete_record(self, write: HouseholdWrite, record: Clinic) -> None:
+        delete_clinic(write=write, clinic=record)
 
     def restore_record(self, write: HouseholdWrite, record: Clinic) -> None:
         restore_clinic(write=write, clinic=record)

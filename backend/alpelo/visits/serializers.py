@@ -15,6 +15,7 @@ class VisitSerializer(PetRecordSerializer[Visit]):
 
     class Meta:
         model = Visit
+        read_only_fields = ("deleted_clinic_name",)
         fields = (
             *PET_RECORD_FIELDS,
             "on",
@@ -24,6 +25,7 @@ class VisitSerializer(PetRecordSerializer[Visit]):
             "next_on",
             "is_dismissed",
             "is_checkup_completed",
+            *read_only_fields,
         )
 
     def validate_clinic_id(self, clinic_id: UUID | None) -> UUID | None:

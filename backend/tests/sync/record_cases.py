@@ -114,6 +114,7 @@ RECORD_CASES = [
         {"on": "2025-03-01", "reason": "Control"},
         {
             "clinic_id": None,
+            "deleted_clinic_name": "",
             "notes": "",
             "next_on": None,
             "is_dismissed": False,

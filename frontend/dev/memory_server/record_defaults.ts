@@ -97,6 +97,7 @@ export const RECORD_DEFAULTS: { [Type in RecordType]: RecordFields<Type> } = {
     pet_id: SAMPLE_PET_ID,
     on: SAMPLE_DATE,
     clinic_id: null,
+    deleted_clinic_name: '',
     reason: 'Control anual',
     notes: '',
     next_on: null,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import type { Species } from '@/domain/records'
 import type { TimelineEntry } from '@/domain/timeline'
+import { getClinicName } from '@/domain/visit_clinic'
 import { getVaccineName } from '@/i18n/record_names'
 import { useFormatters, useLanguage } from '@/i18n/use_formatters'
 import { useCatalog } from '@/sync/hooks/use_account'
@@ -59,7 +60,7 @@ export function useEntryText(): (entry: TimelineEntry, species: Species) => Entr
         case 'visits':
           return {
             title: record.reason,
-            details: [clinics.find(({ id }) => id === record.clinic_id)?.name ?? ''],
+            details: [getClinicName(record, clinics)],
             hiddenDetails: [record.notes]
           }
         case 'feeding_slots':
