@@ -26,6 +26,12 @@ def reset_language() -> Iterator[None]:
 
 
 @pytest.fixture
+def isolate_task_failures(settings: Settings) -> None:
+    """As with a worker, an exception in a task does not reach the code that queued it."""
+    settings.CELERY_TASK_EAGER_PROPAGATES = False
+
+
+@pytest.fixture
 def user(db: None) -> User:
     return create_user()
 

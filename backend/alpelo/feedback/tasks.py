@@ -1,3 +1,4 @@
+from celery import shared_task
 from celery.schedules import crontab
 from django.conf import settings
 from django.core.mail import EmailMessage
@@ -10,17 +11,22 @@ from alpelo.feedback.models import Feedback
 
 @periodic_task(crontab(minute="*/15"))
 def email_pending_feedback() -> None:
-    """Runs after each submission, and on a schedule in case Redis or SMTP was down."""
-    pending_feedback = (
-        Feedback.objects.filter(emailed_at=None)
-        .select_related("user")
-        .select_for_update(of=["self"], skip_locked=True)
-    )
-    while True:
-        with transaction.atomic():
-            feedback = pending_feedback.first()
-            if feedback is None:
-                return
+    """Retry after an outage, in one task per message, so that a refused one delays no other."""
+    for feedback_id in Feedback.objects.filter(emailed_at=None).values_list("id", flat=True):
+        email_feedback.delay(feedback_id)
+
+
+@shared_task
+def email_feedback(feedback_id: int) -> None:
+    """Does nothing if the message has been sent or another worker is sending it."""
+    with transaction.atomic():
+        feedback = (
+            Feedback.objects.filter(id=feedback_id, emailed_at=None)
+            .select_related("user")
+            .select_for_update(of=["self"], skip_locked=True)
+            .first()
+        )
+        if feedback is not None:
             _build_feedback_email(feedback).send()
             feedback.emailed_at = timezone.now()
             feedback.save()

@@ -6,7 +6,7 @@ from uuid import UUID
 from django.core.files import File
 from django.core.files.base import ContentFile
 from django.core.files.storage import default_storage
-from django.db.models import QuerySet
+from django.db.models import Count, QuerySet, Sum
 from django.utils import timezone
 from django.utils.translation import gettext as _
 
@@ -23,6 +23,9 @@ from alpelo.sync.writes import write_household
 BYTES_PER_MEGABYTE = 1024 * 1024
 # A phone can upload a file and then stay offline before it sends the record that names it.
 UNREFERENCED_FILE_RETENTION = timedelta(days=30)
+# No plan limit counts the files that no row names, such as replaced photos and refused documents.
+MAX_UNREFERENCED_FILE_COUNT = 1000
+MAX_UNREFERENCED_BYTES = 500 * BYTES_PER_MEGABYTE
 
 
 def refuse_oversized_upload(*, byte_count: int) -> None:
@@ -48,6 +51,7 @@ def _create_file(household: Household, user: User, key: UUID, upload: "File[Any]
     enforce_limit(
         plan=household.plan, limit=Limit.FILE_MEGABYTES, requested=upload.size / BYTES_PER_MEGABYTE
     )
+    _refuse_excess_unreferenced_files(household)
     inspected = inspect_upload(content=upload.read())
     # The name is not the key, so that a parallel repeat cannot overwrite the stored content.
     name = default_storage.save(
@@ -69,16 +73,34 @@ def _create_file(household: Household, user: User, key: UUID, upload: "File[Any]
     return stored_file
 
 
-def delete_unreferenced_files() -> None:
-    """Delete old files that no row names. A tombstone keeps its file, for Undo."""
-    for household_id in _find_unreferenced_files().values_list("household", flat=True).distinct():
-        # Under the lock, no write can start to reference a file that is being deleted.
-        with write_household(household_id=household_id):
-            _find_unreferenced_files().filter(household_id=household_id).delete()
+def _refuse_excess_unreferenced_files(household: Household) -> None:
+    """It takes no lock, so parallel uploads can pass a limit by one file each."""
+    files = _find_unreferenced_files().filter(household=household)
+    totals = files.aggregate(file_count=Count("key"), byte_count=Sum("bytes", default=0))
+    if (
+        totals["file_count"] >= MAX_UNREFERENCED_FILE_COUNT
+        or totals["byte_count"] >= MAX_UNREFERENCED_BYTES
+    ):
+        message = _(
+            "This household has uploaded too many files that no record uses. "
+            "Each one is removed after %(count)d days; try again then."
+        ) % {"count": UNREFERENCED_FILE_RETENTION.days}
+        raise ApiError(status=409, code="too_many_unused_files", message=message)
+
+
+def find_expired_files() -> QuerySet[StoredFile]:
+    cutoff = timezone.now() - UNREFERENCED_FILE_RETENTION
+    return _find_unreferenced_files().filter(created_at__lt=cutoff)
+
+
+def delete_expired_files(*, household_id: UUID) -> None:
+    # Under the lock, no write can start to reference a file that is being deleted.
+    with write_household(household_id=household_id):
+        find_expired_files().filter(household_id=household_id).delete()
 
 
 def _find_unreferenced_files() -> QuerySet[StoredFile]:
+    """Find the files that no row names. A tombstone keeps its file, for Undo."""
     return StoredFile.objects.filter(
-        created_at__lt=timezone.now() - UNREFERENCED_FILE_RETENTION,
-        **{f"{relation.name}__isnull": True for relation in StoredFile._meta.related_objects},
+        **{f"{relation.name}__isnull": True for relation in StoredFile._meta.related_objects}
     )

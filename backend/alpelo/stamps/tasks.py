@@ -1,8 +1,10 @@
 from datetime import timedelta
+from uuid import UUID
 
+from celery import shared_task
 from celery.schedules import crontab
 from dateutil.relativedelta import relativedelta
-from django.db.models import Q
+from django.db.models import Q, QuerySet
 from django.utils import timezone
 
 from alpelo.catalog.stamps import RuleType, get_rules
@@ -17,7 +19,19 @@ BIRTHDAY_MARGIN = timedelta(days=2)
 
 @periodic_task(crontab(hour=12, minute=0))
 def award_birthday_stamps() -> None:
-    """Award the age stamps, which time completes without any write."""
+    """Award the age stamps, which time completes without any write, in one task per household."""
+    for household_id in _select_birthday_pets().values_list("household_id", flat=True).distinct():
+        award_household_birthday_stamps.delay(str(household_id))
+
+
+@shared_task
+def award_household_birthday_stamps(household_id: str) -> None:
+    with write_household(household_id=UUID(household_id)) as write:
+        for pet in _select_birthday_pets().filter(household_id=household_id):
+            award_all_stamps(write=write, pet=pet)
+
+
+def _select_birthday_pets() -> QuerySet[Pet]:
     today = timezone.now().date()
     has_birthday = Q()
     for rule in get_rules().values():
@@ -26,8 +40,4 @@ def award_birthday_stamps() -> None:
             has_birthday |= Q(
                 birth_date__range=(born_on - BIRTHDAY_MARGIN, born_on + BIRTHDAY_MARGIN)
             )
-    pets = Pet.objects.filter(has_birthday, active=True, deleted_at__isnull=True)
-    for household_id in pets.values_list("household_id", flat=True).distinct():
-        with write_household(household_id=household_id) as write:
-            for pet in pets.filter(household_id=household_id):
-                award_all_stamps(write=write, pet=pet)
+    return Pet.objects.filter(has_birthday, active=True, deleted_at__isnull=True)

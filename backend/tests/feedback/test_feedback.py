@@ -1,3 +1,4 @@
+from smtplib import SMTPDataError
 from unittest.mock import patch
 
 import pytest
@@ -46,6 +47,16 @@ def test_feedback_that_could_not_be_emailed_is_sent_once_later(
     email_pending_feedback()
 
     assert len(mail.outbox) == 1
+
+
+@pytest.mark.usefixtures("isolate_task_failures")
+def test_refused_feedback_delays_no_other(user: User) -> None:
+    Feedback.objects.bulk_create([Feedback(user=user, message=text) for text in ("Uno", "Dos")])
+
+    with patch("django.core.mail.EmailMessage.send", side_effect=[SMTPDataError(550, "Spam"), 1]):
+        email_pending_feedback()
+
+    assert Feedback.objects.exclude(emailed_at=None).count() == 1
 
 
 @pytest.mark.parametrize("message", ["  ", "a" * 5001], ids=["blank", "too long"])

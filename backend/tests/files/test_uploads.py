@@ -8,12 +8,16 @@ from PIL import ExifTags, Image, ImageOps
 from rest_framework.test import APIClient
 
 from alpelo.catalog.plans import Plan
+from alpelo.documents.models import Document
+from alpelo.files import services
 from alpelo.files.inspection import inspect_upload
 from alpelo.households.models import Household, Role
+from alpelo.pets.models import Pet
 from tests.accounts.factories import create_client
 from tests.factories import (
     create_household,
     create_member_client,
+    create_record,
     create_stored_file,
     update_household,
 )
@@ -212,3 +216,25 @@ def test_content_lost_by_the_storage_is_not_found(household: Household) -> None:
     stored_file.content.storage.delete(str(stored_file.content.name))
 
     assert create_client(household.owner).get(f"/files/{stored_file.key}").status_code == 404
+
+
+@pytest.mark.parametrize("limit_name", ["MAX_UNREFERENCED_FILE_COUNT", "MAX_UNREFERENCED_BYTES"])
+def test_files_that_no_record_uses_are_limited(
+    user_client: APIClient, household: Household, monkeypatch: pytest.MonkeyPatch, limit_name: str
+) -> None:
+    monkeypatch.setattr(services, limit_name, 1)
+    create_stored_file(household)
+
+    response = upload_file(user_client, household, build_pdf())
+
+    assert (response.status_code, response.json()["code"]) == (409, "too_many_unused_files")
+
+
+def test_used_files_and_other_households_do_not_count_as_unused(
+    user_client: APIClient, pet: Pet, monkeypatch: pytest.MonkeyPatch
+) -> None:
+    monkeypatch.setattr(services, "MAX_UNREFERENCED_FILE_COUNT", 1)
+    create_record(Document, pet)
+    create_stored_file(create_household())
+
+    assert upload_file(user_client, pet.household, build_pdf()).status_code == 201
