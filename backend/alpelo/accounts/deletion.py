@@ -8,6 +8,7 @@ from alpelo.accounts.sessions import revoke_session
 from alpelo.accounts.tasks import revoke_apple_authorization
 from alpelo.core.errors import ApiError
 from alpelo.feedback.models import Feedback
+from alpelo.invites.models import Invite
 from alpelo.sync.writes import write_household
 
 
@@ -28,6 +29,7 @@ def delete_account(*, user: User) -> None:
         _queue_apple_revocation(identity)
     user.identities.all().delete()
     Feedback.objects.filter(user=user).delete()
+    Invite.objects.filter(used_by=user).update(invitee_name="")
     SignInCode.objects.filter(email=user.email).delete()
     _anonymize_user(user)
 

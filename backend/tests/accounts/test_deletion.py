@@ -11,10 +11,12 @@ from alpelo.accounts.models import Identity, SignInCode, User
 from alpelo.feedback.models import Feedback
 from alpelo.households.models import Household, Role
 from alpelo.households.services import add_member, create_household
+from alpelo.invites.models import Invite
 from alpelo.sync.writes import write_household
 from tests.accounts.emails import request_code
 from tests.accounts.factories import create_client, create_user
 from tests.accounts.provider_server import ProviderServer
+from tests.invites.factories import create_invite_with_token, post_acceptance
 
 
 def create_owned_household(owner: User) -> Household:
@@ -145,3 +147,13 @@ def test_support_can_delete_an_account_by_its_email(user: User) -> None:
     call_command("delete_account", user.email.upper())
 
     assert User.objects.get().deleted_at is not None
+
+
+def test_the_name_on_an_accepted_invite_is_erased(user_client: APIClient) -> None:
+    _invite, token = create_invite_with_token(create_owned_household(create_user()))
+    Invite.objects.update(invitee_name="Camila")
+    post_acceptance(user_client, token)
+
+    user_client.delete("/me")
+
+    assert Invite.objects.get().invitee_name == ""
