@@ -9,10 +9,14 @@ import polib
 import pytest
 from django.conf import settings
 from django.utils.translation.template import templatize
+from rest_framework.test import APIClient
 
 APP_DIRECTORIES = [settings.BASE_DIR / app.replace(".", "/") for app in settings.PROJECT_APPS]
 CATALOG_PATH = "locale/es/LC_MESSAGES/django.po"
-CATALOG_PATHS = sorted(settings.BASE_DIR.glob(f"alpelo/*/{CATALOG_PATH}"))
+CATALOG_PATHS = [
+    settings.BASE_DIR / "config" / CATALOG_PATH,
+    *sorted(settings.BASE_DIR.glob(f"alpelo/*/{CATALOG_PATH}")),
+]
 
 GETTEXT_FUNCTION_PATTERN = re.compile(r"_|n?p?gettext(_lazy|_noop)?")
 STRING_LITERAL = r"""u?(?:'(?:[^'\\]|\\.)*'|"(?:[^"\\]|\\.)*")"""
@@ -72,3 +76,11 @@ def test_the_compiled_catalog_is_current(catalog_path: Path) -> None:
     assert {entry.msgid_with_context: list_translations(entry) for entry in compiled_entries} == {
         entry.msgid_with_context: list_translations(entry) for entry in source_entries
     }
+
+
+def test_framework_messages_address_the_user_informally(anonymous_client: APIClient) -> None:
+    headers = {"Accept-Language": "es-CO"}
+
+    response = anonymous_client.post("/auth/code", {"email": "camila"}, headers=headers)
+
+    assert response.json()["fields"] == {"email": "Escribe un correo válido."}
