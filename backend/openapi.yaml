@@ -5676,11 +5676,15 @@ components:
           type: boolean
         is_checkup_completed:
           type: boolean
+        deleted_clinic_name:
+          type: string
+          readOnly: true
       required:
       - clinic_id
       - created_at
       - created_by
       - deleted_at
+      - deleted_clinic_name
       - household_id
       - id
       - is_checkup_completed
