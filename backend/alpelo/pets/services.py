@@ -3,6 +3,7 @@ from collections.abc import Iterable
 from typing import Any
 
 from django.dispatch import Signal
+from django.utils import timezone
 from django.utils.translation import gettext as _
 
 from alpelo.catalog.limits import enforce_limit
@@ -45,6 +46,7 @@ def update_pet(*, write: HouseholdWrite, pet: Pet, changes: dict[str, Any]) -> N
         require_writable_pet(pet=pet)
     if "active" in changes:
         pet.is_deactivated_by_plan = False
+        pet.archived_at = None if changes["active"] else pet.archived_at or timezone.now()
     previous_species = pet.species
     apply_changes(record=pet, changes=changes)
     write.save(pet)
