@@ -8,6 +8,7 @@ from rest_framework import serializers
 from alpelo.accounts.models import MAXIMUM_NAME_LENGTH, Language, User
 from alpelo.accounts.provider_sign_in import IssuedNonce
 from alpelo.accounts.sessions import SessionTokens
+from alpelo.core.text import SingleLineField
 
 
 class UserSerializer(serializers.ModelSerializer[User]):
@@ -30,13 +31,10 @@ class AccountSerializer(serializers.Serializer[dict[str, Any]]):
 
 
 class ProfileSerializer(serializers.Serializer[None]):
-    display_name = serializers.CharField(max_length=MAXIMUM_NAME_LENGTH)
+    display_name = SingleLineField(max_length=MAXIMUM_NAME_LENGTH)
     language = serializers.ChoiceField(Language.choices)
     accepted_policy_version = serializers.CharField()
     is_weekly_summary_enabled = serializers.BooleanField()
-
-    def validate_display_name(self, display_name: str) -> str:
-        return " ".join(display_name.split())
 
     def validate_accepted_policy_version(self, version: str) -> str:
         if version != settings.POLICY_VERSION:

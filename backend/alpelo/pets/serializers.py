@@ -3,6 +3,7 @@ from typing import Any
 from django.utils.translation import gettext as _
 from rest_framework import serializers
 
+from alpelo.core.text import SingleLineField
 from alpelo.files.fields import FileKeyField
 from alpelo.pets.models import Pet
 from alpelo.pets.services import merge_labels
@@ -14,7 +15,7 @@ MAX_LABEL_COUNT = 50
 
 def create_labels_field(*, write_only: bool = False) -> serializers.ListField:
     return serializers.ListField(
-        child=serializers.CharField(max_length=NAME_MAX_LENGTH),
+        child=SingleLineField(max_length=NAME_MAX_LENGTH),
         max_length=MAX_LABEL_COUNT,
         required=False,
         write_only=write_only,

@@ -169,3 +169,11 @@ def test_photo_cannot_be_a_pdf(user_client: APIClient, pet: Pet) -> None:
     response = user_client.patch(f"/pets/{pet.id}", {"photo_key": key})
 
     assert response.json()["fields"] == {"photo_key": "The file must be a photo."}
+
+
+def test_pasted_allergy_is_not_added_twice(user_client: APIClient, household: Household) -> None:
+    pet = create_pet(household, allergies=["Pollo"])
+
+    response = user_client.patch(f"/pets/{pet.id}", {"allergies_added": ["\u200ePollo\u200b"]})
+
+    assert response.json()["allergies"] == ["Pollo"]
