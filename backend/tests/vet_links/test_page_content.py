@@ -209,3 +209,9 @@ def test_the_query_count_is_independent_of_history(
         create_browser().get(path)
 
     assert len(queries) == expected
+
+
+def test_a_visit_names_its_deleted_clinic(pet: Pet) -> None:
+    create_record(Visit, pet, deleted_clinic_name="El Parque")
+
+    assert "El Parque" in fetch_vet_page(pet)

@@ -9,7 +9,7 @@
             <td>{{ visit.on|format_date }}</td>
             <td>
               <strong>{{ visit.reason }}</strong>
-              {% if visit.clinic and not visit.clinic.deleted_at %}<span class="details">{{ visit.clinic.name }}</span>{% endif %}
+              {% if visit.clinic_name %}<span class="details">{{ visit.clinic_name }}</span>{% endif %}
               {% if visit.notes %}<div class="notes">{{ visit.notes }}</div>{% endif %}
               {% if visit.next_on and not visit.is_checkup_completed %}
                 <div><span class="secondary">{% translate "Next check-up" %}:</span> {% include "reports/parts/due_date.html" %}</div>
