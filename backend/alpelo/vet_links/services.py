@@ -11,6 +11,7 @@ from alpelo.core.link_tokens import generate_link_token, hash_link_token
 from alpelo.documents.models import Document
 from alpelo.files.models import StoredFile
 from alpelo.households.models import Household, Membership
+from alpelo.households.reconciliation import reconcile_household
 from alpelo.pets.models import Pet
 from alpelo.reports.models import RecordScope
 from alpelo.sync.writes import HouseholdWrite
@@ -51,8 +52,11 @@ def create_vet_link(
 
 
 def find_active_link(*, token: str) -> VetLink | None:
-    links = VetLink.objects.active().select_related("pet__household")
-    return links.filter(token_hash=hash_link_token(token)).first()
+    """Apply the household's due expiry first, which revokes the links of an ended membership."""
+    links = VetLink.objects.active().filter(token_hash=hash_link_token(token))
+    links = links.select_related("pet__household")
+    link = links.first()
+    return links.first() if link and reconcile_household(household=link.pet.household) else link
 
 
 def mark_link_opened(*, link: VetLink) -> None:

@@ -7,10 +7,17 @@ from time_machine import TimeMachineFixture
 
 from alpelo.core.link_tokens import LinkTokenRedactingFormatter
 from alpelo.documents.models import Document
+from alpelo.households.models import Role
 from alpelo.pets.models import Pet
 from alpelo.vaccines.models import Vaccine
 from alpelo.vet_links.models import VetLink
-from tests.factories import create_pet, create_record, create_stored_file, save_record
+from tests.factories import (
+    create_membership,
+    create_pet,
+    create_record,
+    create_stored_file,
+    save_record,
+)
 from tests.reports.text import ParsedHtml
 from tests.vet_links.factories import create_browser, create_link, fetch_vet_page
 
@@ -140,3 +147,16 @@ def test_an_ended_link_serves_no_file(pet: Pet, ending_field: str) -> None:
     VetLink.objects.update(**{ending_field: timezone.now()})
 
     assert create_browser().get(f"{path}/files/{document.file_id}").status_code == 404
+
+
+def test_a_link_ends_with_its_creators_membership_before_any_job_runs(
+    pet: Pet, time_machine: TimeMachineFixture
+) -> None:
+    ends_at = timezone.now() + timedelta(days=1)
+    sitter = create_membership(pet.household, role=Role.OWNER, ends_at=ends_at)
+    _, path = create_link(pet)
+    VetLink.objects.update(created_by=sitter.user)
+
+    time_machine.move_to(ends_at)
+
+    assert create_browser().get(path).status_code == 404
