@@ -54,7 +54,7 @@ export function ComparisonRow({ label, getValue }: ComparisonRowProps): ReactNod
             key={plan.code}
             style={[
               styles.cell,
-              isStacked ? styles.fill : styles.fixedCell,
+              isStacked ? styles.stackedCell : styles.fixedCell,
               plan.code === currentPlan.code && styles.currentCell
             ]}
           >
@@ -85,5 +85,6 @@ const styles = StyleSheet.create({
   cells: { flexDirection: 'row' },
   cell: { alignItems: 'center', justifyContent: 'center', paddingVertical: spacing.sm },
   fixedCell: { width: CELL_WIDTH },
+  stackedCell: { flex: 1, paddingHorizontal: spacing.xs },
   currentCell: { backgroundColor: colors.primaryTint }
 })
