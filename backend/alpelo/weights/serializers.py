@@ -14,11 +14,14 @@ class WeightSerializer(PetRecordSerializer[Weight]):
     past_date_field = "on"
 
     kg = serializers.DecimalField(
-        max_digits=None,
+        # Without a bound, rounding a huge number raises before the range is checked.
+        max_digits=20,
         decimal_places=4,
         min_value=WEIGHT_STEP_KG,
         max_value=WEIGHT_LIMIT_KG - WEIGHT_STEP_KG,
-        error_messages=dict.fromkeys(("min_value", "max_value"), RANGE_MESSAGE),
+        error_messages=dict.fromkeys(
+            ("min_value", "max_value", "max_digits", "max_whole_digits"), RANGE_MESSAGE
+        ),
     )
 
     class Meta:
