@@ -4235,6 +4235,7 @@ components:
         kg:
           type: string
           format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,4})?$
         bcs:
           type: integer
           maximum: 9
@@ -5771,6 +5772,7 @@ components:
         kg:
           type: string
           format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,4})?$
         bcs:
           type: integer
           maximum: 9
@@ -5804,6 +5806,7 @@ components:
         kg:
           type: string
           format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,4})?$
         bcs:
           type: integer
           maximum: 9
