@@ -9,6 +9,7 @@ from django.utils import timezone
 
 from alpelo.files.tasks import clean_up_files
 from alpelo.stamps.tasks import award_birthday_stamps
+from alpelo.sync.tasks import purge_deleted_records
 from tests.factories import create_household, create_pet, create_stored_file
 
 
@@ -25,6 +26,7 @@ def create_household_with_due_jobs() -> None:
     [
         (clean_up_files, "alpelo.files.services"),
         (award_birthday_stamps, "alpelo.stamps.tasks"),
+        (purge_deleted_records, "alpelo.sync.purge"),
     ],
 )
 def test_failing_household_stops_no_other(task: Callable[[], None], module_name: str) -> None:

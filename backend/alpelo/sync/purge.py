@@ -1,6 +1,6 @@
 """Removes deleted rows for good once Undo is no longer offered."""
 
-from datetime import datetime, timedelta
+from datetime import timedelta
 from uuid import UUID
 
 from django.db.models import F, Max
@@ -23,20 +23,23 @@ PURGED_MODELS: list[type[HouseholdRecord]] = [
 ]
 
 
-def purge_expired_rows() -> None:
-    now = timezone.now()
-    cutoff = now - TOMBSTONE_RETENTION
+def find_purgeable_household_ids() -> set[UUID]:
+    cutoff = timezone.now() - TOMBSTONE_RETENTION
     household_ids: set[UUID] = set()
     for model in PURGED_MODELS:
         tombstones = model._default_manager.filter(deleted_at__lt=cutoff)
         household_ids.update(tombstones.values_list("household_id", flat=True).distinct())
-    for household_id in household_ids:
-        _purge_household(household_id, cutoff)
-    IdempotencyKey.objects.filter(created_at__lt=now - IDEMPOTENCY_KEY_RETENTION).delete()
+    return household_ids
 
 
-def _purge_household(household_id: UUID, cutoff: datetime) -> None:
+def delete_old_idempotency_keys() -> None:
+    cutoff = timezone.now() - IDEMPOTENCY_KEY_RETENTION
+    IdempotencyKey.objects.filter(created_at__lt=cutoff).delete()
+
+
+def purge_household(*, household_id: UUID) -> None:
     """Delete old tombstones with their children, and expire the cursors that missed them."""
+    cutoff = timezone.now() - TOMBSTONE_RETENTION
     with write_household(household_id=household_id) as write:
         # The database would clear these references without giving the visits a new version.
         visits = list(
