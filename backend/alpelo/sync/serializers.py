@@ -7,8 +7,10 @@ columns directly (see `rows.py`).
 from copy import copy
 from typing import Any, ClassVar, TypeVar
 
+from django.db import models
 from rest_framework import serializers
 
+from alpelo.core.text import SingleLineField
 from alpelo.households.models import Household
 from alpelo.sync.fields import validate_next_date, validate_past_date
 from alpelo.sync.models import SyncedRecord
@@ -22,6 +24,11 @@ RecordT = TypeVar("RecordT", bound=SyncedRecord)
 
 class RecordSerializer(serializers.ModelSerializer[RecordT]):
     """Validates a request against `instance`, which for a POST is a new, unsaved record."""
+
+    serializer_field_mapping = {
+        **serializers.ModelSerializer.serializer_field_mapping,
+        models.CharField: SingleLineField,
+    }
 
     past_date_field: ClassVar[str | None] = None
     """The date of the record, which cannot be in the future."""

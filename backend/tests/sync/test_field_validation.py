@@ -92,3 +92,21 @@ def test_messages_follow_accept_language(user_client: APIClient, pet: Pet) -> No
 
 def test_body_must_be_an_object(user_client: APIClient) -> None:
     assert user_client.post("/weights", []).status_code == 400
+
+
+def test_pasted_name_is_stored_as_a_typed_one(user_client: APIClient, pet: Pet) -> None:
+    response = post_record(user_client, pet, "vaccines", name="\u200eQui\u0301ntuple\ncanina")
+
+    assert response.json()["name"] == "Quíntuple canina"
+
+
+def test_invisible_name_is_refused_as_blank(user_client: APIClient, pet: Pet) -> None:
+    response = post_record(user_client, pet, "pets", name="\u200b")
+
+    assert response.json()["fields"] == {"name": "This field may not be blank."}
+
+
+def test_note_keeps_its_line_breaks(user_client: APIClient, pet: Pet) -> None:
+    response = post_record(user_client, pet, "visits", notes="Otitis\n\nGotas")
+
+    assert response.json()["notes"] == "Otitis\n\nGotas"
