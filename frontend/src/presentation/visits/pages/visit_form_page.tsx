@@ -44,8 +44,10 @@ export function VisitFormPage(props: RecordFormProps<'visits'>): ReactNode {
       }
     }
     const isSameCheckup = record?.next_on === fields.next_on
+    const isSameClinic = record?.clinic_id === fields.clinic_id
     await saveRecord({
       ...fields,
+      deleted_clinic_name: isSameClinic ? record.deleted_clinic_name : '',
       is_dismissed: isSameCheckup && record.is_dismissed,
       is_checkup_completed: isSameCheckup && record.is_checkup_completed
     })
