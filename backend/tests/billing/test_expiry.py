@@ -71,6 +71,11 @@ def test_grace_period_keeps_the_plan(due_purchase: MockPurchase, household: Hous
     assert read_plan(household) == ("premium", PERIOD_END + GRACE_PERIOD)
 
 
+@pytest.mark.usefixtures("due_purchase")
+def test_renewal_still_in_progress_keeps_the_plan(household: Household) -> None:
+    assert fetch_synced_plan(household) == "premium"
+
+
 def test_cancelled_google_purchase_ends_at_its_expiry_time(
     stores: MockStores, household: Household, time_machine: TimeMachineFixture
 ) -> None:

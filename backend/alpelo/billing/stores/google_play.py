@@ -86,9 +86,11 @@ def _get_status(body: Any, expires_at: datetime) -> SubscriptionStatus:
     # A plan change can report the old purchase first. It stays until its replacement is recorded.
     if "replacementCancellation" in body.get("canceledStateContext", {}):
         return SubscriptionStatus.ACTIVE
-    status = STATUS_BY_STATE[body["subscriptionState"]]
-    has_expired = status in ENTITLING_STATUSES and expires_at <= timezone.now()
-    return SubscriptionStatus.ENDED if has_expired else status
+    state = body["subscriptionState"]
+    # Past the expiry time, only a cancellation is final: a renewal can still be in progress.
+    if state == "SUBSCRIPTION_STATE_CANCELED" and expires_at <= timezone.now():
+        return SubscriptionStatus.ENDED
+    return STATUS_BY_STATE[state]
 
 
 def _get_renewal_product_id(item: Any) -> str:
