@@ -20,14 +20,6 @@ export const timeline = defineTranslations({
       summary_one: '{{given}} de {{count}} dada',
       summary_other: '{{given}} de {{count}} dadas',
       empty: 'No hubo dosis en este mes'
-    },
-    expenseCategories: {
-      food: 'Comida',
-      vet: 'Veterinario',
-      medicine: 'Medicamentos',
-      grooming: 'Peluquería',
-      accessories: 'Accesorios',
-      other: 'Otros'
     }
   },
   en: {
@@ -49,14 +41,6 @@ export const timeline = defineTranslations({
       summary_one: '{{given}} of {{count}} given',
       summary_other: '{{given}} of {{count}} given',
       empty: 'There were no doses this month'
-    },
-    expenseCategories: {
-      food: 'Food',
-      vet: 'Vet',
-      medicine: 'Medicine',
-      grooming: 'Grooming',
-      accessories: 'Accessories',
-      other: 'Other'
     }
   }
 })

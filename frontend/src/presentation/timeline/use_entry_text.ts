@@ -25,7 +25,14 @@ type EntryContent = Pick<EntryText, 'title'> & Partial<EntryText>
 
 /** Returns a stable function that describes a record of any type. */
 export function useEntryText(): (entry: TimelineEntry, species: Species) => EntryText {
-  const { t } = useTranslation(['timeline', 'records', 'dewormings', 'weights', 'documents'])
+  const { t } = useTranslation([
+    'timeline',
+    'expenses',
+    'records',
+    'dewormings',
+    'weights',
+    'documents'
+  ])
   const formatters = useFormatters()
   const language = useLanguage()
   const catalog = useCatalog()
@@ -73,7 +80,7 @@ export function useEntryText(): (entry: TimelineEntry, species: Species) => Entr
         case 'expenses':
           return {
             title: formatters.formatCop(record.amount_cop),
-            details: [t(`expenseCategories.${record.category}`)],
+            details: [t(`expenses:categories.${record.category}`)],
             hiddenDetails: [record.note, String(record.amount_cop)]
           }
         case 'stamps':
