@@ -62,6 +62,9 @@ export function createFakeFiles(
       await table.deleteKeys([path, ...descendants.map((name) => `${path}/${name}`)])
     },
 
+    // The fake camera, pickers and share sheet write no files.
+    deleteTemporaryFiles: () => Promise.resolve(),
+
     async upload(path, request) {
       const { status, body } = await sendRequest(
         createMultipartRequest(request, await readPath(path))

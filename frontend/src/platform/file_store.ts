@@ -33,6 +33,8 @@ export interface FileStore {
   copyFromUri(sourceUri: string, path: string): Promise<void>
   /** Deletes a file or a directory with its contents; does nothing when `path` does not exist. */
   deletePath(path: string): Promise<void>
+  /** Deletes the copies that the camera, the pickers, the image editor and sharing leave. */
+  deleteTemporaryFiles(): Promise<void>
   /** Sends a multipart POST. Rejects only when no HTTP response arrives. */
   upload(path: string, request: UploadRequest): Promise<TransferResponse>
   /** Creates `path` only for a complete 200 response. Rejects only when no response arrives. */

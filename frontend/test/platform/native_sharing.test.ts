@@ -36,6 +36,21 @@ describe('shareFile', () => {
     const sharedUri = jest.mocked(shareAsync).mock.lastCall?.[0] ?? ''
     expect(decodeURIComponent(sharedUri)).toBe(`file:///mock/cache/shared/${expected}`)
   })
+
+  test('leaves a copy that deleteTemporaryFiles removes', async () => {
+    await files.writeText('export.zip', 'PK')
+    await nativeShareSheet.shareFile({
+      path: 'export.zip',
+      fileName: 'AlPelo.zip',
+      contentType: 'application/zip'
+    })
+    const copy = new File(jest.mocked(shareAsync).mock.lastCall?.[0] ?? '')
+    expect(copy.exists).toBe(true)
+
+    await files.deleteTemporaryFiles()
+
+    expect(copy.exists).toBe(false)
+  })
 })
 
 describe('createZip', () => {

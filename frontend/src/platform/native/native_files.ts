@@ -6,6 +6,17 @@ import type { FileStore, TransferRequest } from '../file_store'
 
 const DOWNLOAD_IDLE_TIMEOUT_MS = 60_000
 
+export const SHARE_DIRECTORY_NAME = 'shared'
+
+/** Subdirectories of the cache directory. Each Expo module uses the same name on both systems. */
+const TEMPORARY_DIRECTORY_NAMES = [
+  SHARE_DIRECTORY_NAME,
+  'Camera',
+  'DocumentPicker',
+  'ImageManipulator',
+  'ImagePicker'
+]
+
 export function getDocumentFile(path: string): File {
   return new File(Paths.document, path)
 }
@@ -95,6 +106,13 @@ export const nativeFiles: FileStore = {
   async deletePath(path) {
     const entries = [getDocumentFile(path), getDocumentDirectory(path)]
     entries.find((entry) => entry.exists)?.delete()
+  },
+
+  async deleteTemporaryFiles() {
+    for (const name of TEMPORARY_DIRECTORY_NAMES) {
+      const directory = new Directory(Paths.cache, name)
+      if (directory.exists) directory.delete()
+    }
   },
 
   async upload(path, { url, headers, fields, contentType, onProgress }) {

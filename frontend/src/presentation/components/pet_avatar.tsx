@@ -32,6 +32,8 @@ export function PetAvatar({ species, photoUri, size = 56, hasRing }: PetAvatarPr
           testID="pet-photo"
           source={{ uri: photoUri }}
           recyclingKey={photoUri}
+          // The default disk cache would keep a copy of the photo after sign-out.
+          cachePolicy="memory"
           contentFit="cover"
           style={StyleSheet.absoluteFill}
         />
