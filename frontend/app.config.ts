@@ -89,7 +89,8 @@ function createPlugins(variant: Variant): ExpoConfig['plugins'] {
       }
     ],
     ['./plugins/with_async_storage_size', { megabytes: 512 }],
-    ['./plugins/with_notification_icon', { icon: './assets/notification_icon.png' }]
+    ['./plugins/with_notification_icon', { icon: './assets/notification_icon.png' }],
+    './plugins/without_google_metrics'
   ]
   // This plugin adds a source map upload to release builds, which fails without an account.
   const organization = process.env.SENTRY_ORG

@@ -27,7 +27,7 @@
       <li><strong>Your household:</strong> name, country, time zone, members and their roles.</li>
       <li><strong>What you log:</strong> your pets’ health data, photos, documents, clinics and expenses, and who logged each record.</li>
       <li><strong>Your plan:</strong> the identifier and status of the purchase. We never receive your card details.</li>
-      <li><strong>Support and security:</strong> the feedback you send, your IP address to limit abuse, and crash reports without personal data.</li>
+      <li><strong>Support and security:</strong> the feedback you send, your IP address to limit abuse, and crash reports, which can carry a random installation identifier but not your name, email or records.</li>
     </ul>
     <p>We ask for no sensitive data. Avoid uploading documents that contain any. AlPelo is for people aged 18 or over.</p>
   </section>
@@ -49,6 +49,7 @@
       <li><strong>Anyone with a vet link</strong> sees what that link covers until it expires or is revoked. It never includes expenses or email addresses.</li>
       <li><strong>Our processors</strong> for hosting, email delivery and crash reports (Sentry) handle data on our behalf and may be outside Colombia. By accepting this policy you authorize that transmission.</li>
       <li><strong>Apple and Google</strong> take part when you sign in with them or buy a plan.</li>
+      <li><strong>Google ML Kit</strong> reads vaccine stickers on your phone and, on Android, QR codes. The images and their text are not sent to Google, but ML Kit can send it technical data about its own use: the device model, the app version, an installation identifier and performance figures. We block those uploads on Android; on iPhone they cannot be turned off.</li>
       <li><strong>Authorities</strong>, when the law requires it.</li>
     </ul>
   </section>

@@ -27,7 +27,7 @@
       <li><strong>Tu hogar:</strong> nombre, país, zona horaria, miembros y sus roles.</li>
       <li><strong>Lo que registras:</strong> datos de salud de tus mascotas, fotos, documentos, clínicas y gastos, y quién hizo cada registro.</li>
       <li><strong>Tu plan:</strong> el identificador y el estado de la compra. Nunca recibimos los datos de tu tarjeta.</li>
-      <li><strong>Soporte y seguridad:</strong> los comentarios que nos envías, tu dirección IP para limitar abusos e informes de fallos sin datos personales.</li>
+      <li><strong>Soporte y seguridad:</strong> los comentarios que nos envías, tu dirección IP para limitar abusos e informes de fallos, que pueden llevar un identificador aleatorio de la instalación, pero no tu nombre, tu correo ni tus registros.</li>
     </ul>
     <p>No pedimos datos sensibles. Evita subir documentos que los contengan. AlPelo es para mayores de 18 años.</p>
   </section>
@@ -49,6 +49,7 @@
       <li><strong>Quien tenga un enlace para el veterinario</strong> ve lo que ese enlace incluye hasta que venza o se revoque. Nunca incluye gastos ni correos.</li>
       <li><strong>Nuestros encargados</strong> de alojamiento, envío de correo e informes de fallos (Sentry) tratan datos por cuenta nuestra y pueden estar fuera de Colombia. Al aceptar esta política autorizas esa transmisión.</li>
       <li><strong>Apple y Google</strong> intervienen cuando entras con ellos o compras un plan.</li>
+      <li><strong>Google ML Kit</strong> lee en tu teléfono los stickers de vacunas y, en Android, los códigos QR. Las imágenes y su texto no se envían a Google, pero ML Kit puede enviarle datos técnicos sobre su propio uso: el modelo del dispositivo, la versión de la app, un identificador de instalación y cifras de rendimiento. En Android bloqueamos esos envíos; en iPhone no se pueden desactivar.</li>
       <li><strong>Las autoridades</strong>, cuando la ley lo exija.</li>
     </ul>
   </section>
