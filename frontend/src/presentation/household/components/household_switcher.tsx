@@ -29,7 +29,7 @@ export function HouseholdSwitcher(): ReactNode {
         <AppText
           variant={isNarrow ? 'section' : 'title'}
           color={colors.onPrimary}
-          numberOfLines={1}
+          numberOfLines={2}
           maxFontSizeMultiplier={BAR_MAXIMUM_FONT_SCALE}
           style={styles.name}
         >
@@ -49,7 +49,8 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     minHeight: MINIMUM_TOUCH_SIZE,
     // The touch area is taller than the line of text that it holds.
-    marginVertical: -6
+    marginVertical: -6,
+    paddingVertical: 6
   },
   name: { flexShrink: 1 }
 })
