@@ -1,5 +1,6 @@
 import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native'
-import { BackHandler } from 'react-native'
+import type { ReactElement } from 'react'
+import { BackHandler, Text } from 'react-native'
 
 import { Sheet } from '@/presentation/components/sheet'
 import { UiProvider } from '@/presentation/components/ui_provider'
@@ -7,6 +8,22 @@ import { useConfirm } from '@/presentation/components/use_confirm'
 import { useSnackbar } from '@/presentation/components/use_snackbar'
 
 const wrapper = UiProvider
+
+function createPageWithSheet(isOpen: boolean, onClose = jest.fn()): ReactElement {
+  return (
+    <>
+      <Text>Página</Text>
+      <Sheet isOpen={isOpen} title="Opciones" onClose={onClose}>
+        {null}
+      </Sheet>
+    </>
+  )
+}
+
+/** The test renderer has no layout, so the library's animation never ends by itself. */
+function finishSheetAnimation(): void {
+  act(() => screen.UNSAFE_getByProps({ enablePanDownToClose: true }).props.onClose())
+}
 
 describe('overlays', () => {
   afterEach(() => jest.useRealTimers())
@@ -23,6 +40,37 @@ describe('overlays', () => {
     const handleBackPress = addEventListener.mock.lastCall?.[1] as () => boolean
 
     expect(handleBackPress()).toBe(true)
+    expect(onClose).toHaveBeenCalledTimes(1)
+  })
+
+  it('hides the page from screen readers only while a sheet is open', async () => {
+    render(createPageWithSheet(true), { wrapper })
+    await screen.findByText('Opciones')
+    expect(screen.queryByText('Página')).toBeNull()
+
+    screen.rerender(createPageWithSheet(false))
+
+    expect(screen.getByText('Página')).toBeOnTheScreen()
+  })
+
+  it('keeps a closed sheet mounted until its exit animation ends', async () => {
+    render(createPageWithSheet(true), { wrapper })
+    await screen.findByText('Opciones')
+
+    screen.rerender(createPageWithSheet(false))
+    expect(screen.getByText('Opciones', { includeHiddenElements: true })).toBeOnTheScreen()
+    finishSheetAnimation()
+
+    expect(screen.queryByText('Opciones', { includeHiddenElements: true })).toBeNull()
+  })
+
+  it('calls onClose after a sheet is dragged off the screen', async () => {
+    const onClose = jest.fn()
+    render(createPageWithSheet(true, onClose), { wrapper })
+    await screen.findByText('Opciones')
+
+    finishSheetAnimation()
+
     expect(onClose).toHaveBeenCalledTimes(1)
   })
 

@@ -2,6 +2,7 @@ import { useCallback, useState, type ReactElement, type ReactNode } from 'react'
 import { Keyboard } from 'react-native'
 
 import { ConfirmDialog } from './confirm_dialog'
+import { ModalBackground } from './modal_background'
 import { ConfirmContext, type ConfirmOptions, type RequestConfirmation } from './use_confirm'
 
 interface ConfirmRequest {
@@ -29,7 +30,7 @@ export function ConfirmProvider({ children }: ConfirmProviderProps): ReactElemen
 
   return (
     <ConfirmContext value={requestConfirmation}>
-      {children}
+      <ModalBackground isCovered={request !== null}>{children}</ModalBackground>
       {request && (
         <ConfirmDialog
           {...request.options}

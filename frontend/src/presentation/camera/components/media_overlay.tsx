@@ -10,7 +10,7 @@ import { BAR_MAXIMUM_FONT_SCALE, colors, MINIMUM_TOUCH_SIZE, spacing } from '@/t
 import { AppText } from '../../components/app_text'
 import { IconButton } from '../../components/icon_button'
 import type { HeaderAction } from '../../components/page_header'
-import { useBackHandler } from '../../components/use_back_handler'
+import { useModalLayer } from '../../components/use_modal_layer'
 
 interface MediaOverlayProps {
   title: string
@@ -24,7 +24,7 @@ interface MediaOverlayProps {
 export function MediaOverlay({ title, action, onClose, children }: MediaOverlayProps): ReactNode {
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
-  useBackHandler(true, onClose)
+  useModalLayer(true, onClose)
 
   return (
     <Portal>
