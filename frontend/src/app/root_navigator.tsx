@@ -15,6 +15,9 @@ import { SCREENS } from './screens'
 
 const Stack = createNativeStackNavigator<RootRoutes>()
 
+/** iOS 26 goes back on a right swipe anywhere, which competes with the book's and charts' drags. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false }
+
 interface RootNavigatorProps {
   stage: Stage
 }
@@ -30,7 +33,7 @@ export function RootNavigator({ stage }: RootNavigatorProps): ReactNode {
       documentTitle={{ enabled: false }}
       onReady={() => setIsReady(true)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {outdatedError ? (
           <Stack.Screen name="UpdateRequired">
             {() => (

@@ -22,10 +22,16 @@ function getFormat(timeZone: string): Intl.DateTimeFormat {
 
 /** Returns the minute that clocks in `timeZone` show at `instant`, encoded as if it were UTC. */
 function toWallClock(instant: number, timeZone: string): number {
-  const numbers = getFormat(timeZone).format(instant).match(/\d+/g) ?? []
+  const text = getFormat(timeZone).format(instant)
+  const numbers = text.match(/\d+/g) ?? []
   const [month = 1, day = 1, year = 0, hour = 0, minute = 0] = numbers.map(Number)
-  // With `hour12: false`, some engines write midnight as 24.
-  return Date.UTC(year, month - 1, day, hour % 24, minute)
+  return Date.UTC(year, month - 1, day, toHourOfDay(hour, text), minute)
+}
+
+/** Some engines write midnight as 24, and an iPhone's 12-hour setting can override `hour12`. */
+function toHourOfDay(hour: number, formattedTime: string): number {
+  if (/p/i.test(formattedTime)) return (hour % 12) + 12
+  return /a\W*m/i.test(formattedTime) ? hour % 12 : hour % 24
 }
 
 export function getDeviceTimeZone(): string {

@@ -109,6 +109,21 @@ describe('presses', () => {
     unsubscribe()
     expect(listener).toHaveBeenCalledTimes(1)
   })
+
+  test('does not repeat the launch press for a later subscription', async () => {
+    const { notification } = await scheduleDose()
+    notifeeState.initialNotification = notification
+    const unsubscribeFirst = scheduler.subscribeToPresses(jest.fn())
+    await flushPromises()
+    pressInForeground({ ...notification, data: { ...notification.data, pressId: 'another' } })
+    unsubscribeFirst()
+
+    const unsubscribe = scheduler.subscribeToPresses(listener)
+    await flushPromises()
+    unsubscribe()
+
+    expect(listener).not.toHaveBeenCalled()
+  })
 })
 
 describe('permission', () => {

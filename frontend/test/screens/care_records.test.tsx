@@ -185,14 +185,14 @@ describe('weight', () => {
 
     await press('All', 'radio')
 
-    expect(screen.getByRole('slider')).toHaveAccessibleName(
+    expect(screen.getByRole('adjustable')).toHaveAccessibleName(
       'Weight chart with 3 weigh-ins since June 1, 2025, between 9 kg and 12.4 kg.'
     )
   })
 
   test('a screen reader steps to the previous point of the chart', async () => {
     await openTab('weights', { rows: { weights } })
-    const chart = await screen.findByRole('slider')
+    const chart = await screen.findByRole('adjustable')
 
     fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } })
 

@@ -84,13 +84,14 @@ async function scheduleNotification(planned: PlannedNotification): Promise<void>
 /** Call it at module scope: notifee needs its background handler before any component mounts. */
 export function createNotifeeScheduler(storage: KeyValueStore): NotificationScheduler {
   const presses = createBufferedEmitter<NotificationTarget>()
-  let lastPressId: unknown
+  const reportedPressIds = new Set<unknown>()
 
-  // The press that launches the app arrives both as an event and as the initial notification.
+  // The press that launches the app arrives both as an event and as the initial notification,
+  // which Android returns again on every call.
   function reportPress(notification: Notification | undefined): void {
     const { target, pressId } = notification?.data ?? {}
-    if (typeof target !== 'string' || pressId === lastPressId) return
-    lastPressId = pressId
+    if (typeof target !== 'string' || reportedPressIds.has(pressId)) return
+    reportedPressIds.add(pressId)
     presses.emit(JSON.parse(target))
   }
 

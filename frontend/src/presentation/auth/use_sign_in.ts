@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { Keyboard } from 'react-native'
 
 import { ApiError, getErrorCode } from '@/api/api_error'
 import { hasEmailShape } from '@/domain/sign_in_input'
@@ -66,6 +67,8 @@ export function useSignIn(): SignIn {
   }
 
   async function openCodePage(email: string, providerSignIn?: ProviderSignIn): Promise<void> {
+    // KeyboardAvoidingView makes no room for a keyboard that was open before the page mounted.
+    Keyboard.dismiss()
     await requestSignInCode(runtime.api, email)
     navigation.navigate('SignInCode', { email, providerSignIn })
   }

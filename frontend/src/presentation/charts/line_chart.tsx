@@ -68,7 +68,8 @@ export function LineChart({
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        // `role="slider"` sets no trait on iOS, so VoiceOver would offer no swipe up or down.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuetext={selectedLabel}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
