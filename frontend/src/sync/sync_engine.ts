@@ -49,7 +49,7 @@ export class SyncEngine {
     this.fileCache = new FileCache(options)
     this.replica = new Replica(options.storage, this.fileCache, options.userId)
     const { outbox, cache } = this.replica
-    this.writer = new RecordWriter({ ...options, outbox, cache })
+    this.writer = new RecordWriter({ ...options, outbox, cache, fileCache: this.fileCache })
     this.sender = new OutboxSender({
       api: options.api,
       outbox,

@@ -102,3 +102,24 @@ test("losing a membership erases the household's rows and files", async () => {
   expect(await device.storage.getAllKeys()).toEqual([])
   expect(await device.files.listPaths()).toEqual([])
 })
+
+test.each([
+  { deletedCount: 1, isKept: true },
+  { deletedCount: 2, isKept: false }
+])(
+  'a sticker stays until both of its vaccines are deleted: %o',
+  async ({ deletedCount, isKept }) => {
+    const { server, engine } = await setUpEngine()
+    const sticker = await engine.fileCache.addFile(SAMPLE_HOUSEHOLD_ID, 'jpg', new Uint8Array([1]))
+    const vaccines = [1, 2].map(() => buildVaccine({ sticker_key: sticker.key }))
+    server.records.putRows({ vaccines })
+    await engine.pullAll()
+
+    for (const { id } of vaccines.slice(0, deletedCount)) {
+      server.records.updateRow('vaccines', id, { deleted_at: '2027-01-01T00:00:00Z' })
+    }
+    await engine.pullAll()
+
+    expect(await engine.fileCache.hasFile(sticker)).toBe(isKept)
+  }
+)

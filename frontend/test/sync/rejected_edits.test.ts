@@ -1,4 +1,4 @@
-import { buildVaccine } from '../support/row_builders'
+import { buildVaccine, SAMPLE_HOUSEHOLD_ID } from '../support/row_builders'
 import { createPet, createVaccine, setUpEngine, VALIDATION_ERROR } from './engine_fixture'
 
 async function setUpRejectedVaccine() {
@@ -104,4 +104,14 @@ test('a restart in the middle of a correction does not bring the old value back'
   await (await startEngine()).sender.sendAll()
 
   expect(server.records.listRows('vaccines')).toMatchObject([{ batch: 'new' }])
+})
+
+test('discarding an edit deletes the file that it never uploaded', async () => {
+  const { device, engine } = await setUpEngine()
+  const sticker = await engine.fileCache.addFile(SAMPLE_HOUSEHOLD_ID, 'jpg', new Uint8Array([1]))
+  await createVaccine(engine, { sticker_key: sticker.key }, [sticker])
+
+  await engine.writer.discardEdit(engine.replica.outbox.listEdits()[0]!)
+
+  expect(await device.files.listPaths()).toEqual([])
 })

@@ -51,6 +51,11 @@ export class RecordCache {
     return keys.flatMap((key) => this.loadedRows.get(key) ?? [])
   }
 
+  /** Returns the loaded rows that are stored under the same key as `row`. */
+  listPartitionRows(recordType: RecordType, row: Row): Row[] {
+    return this.loadedRows.get(this.getKey(recordType, row)) ?? []
+  }
+
   /** Stores the rows that are newer than their cached version, and returns those. */
   async putRows(rowsByType: RowsByType): Promise<RowChange[]> {
     const incomingRows = this.groupByKey(rowsByType)
@@ -111,7 +116,7 @@ export class RecordCache {
     const rowsByKey = new Map<string, Row[]>()
     for (const [recordType, rows] of Object.entries(rowsByType) as [RecordType, Row[]][]) {
       for (const row of rows) {
-        const key = this.keyPrefix + formatPartition(getPartition(recordType, row))
+        const key = this.getKey(recordType, row)
         const group = rowsByKey.get(key) ?? []
         group.push(row)
         rowsByKey.set(key, group)
@@ -136,6 +141,10 @@ export class RecordCache {
 
   private isIndexed(key: string): boolean {
     return this.partitionsByType.get(this.parseKey(key).recordType)?.has(key) ?? false
+  }
+
+  private getKey(recordType: RecordType, row: Row): string {
+    return this.keyPrefix + formatPartition(getPartition(recordType, row))
   }
 
   private parseKey(key: string): Partition {

@@ -114,20 +114,14 @@ export class Replica {
   }
 
   private async deleteReplacedFiles(changes: RowChange[]): Promise<void> {
-    for (const { previous, current } of changes) {
-      const previousFile = previous && getFileReference(previous)
-      const currentFile = current.deleted_at ? null : getFileReference(current)
-      if (
-        previousFile &&
-        previousFile.key !== currentFile?.key &&
-        !this.isQueued(previousFile.key)
-      ) {
-        await this.fileCache.deleteFile(previousFile)
-      }
+    for (const { recordType, previous } of changes) {
+      const file = previous && getFileReference(previous)
+      if (!file || this.outbox.hasUpload(file.key)) continue
+      // Vaccines that were saved together share one sticker, and one partition.
+      const isInUse = this.cache
+        .listPartitionRows(recordType, previous)
+        .some((row) => !row.deleted_at && getFileReference(row)?.key === file.key)
+      if (!isInUse) await this.fileCache.deleteFile(file)
     }
-  }
-
-  private isQueued(fileKey: string): boolean {
-    return this.outbox.listEdits().some((edit) => edit.uploads.some(({ key }) => key === fileKey))
   }
 }

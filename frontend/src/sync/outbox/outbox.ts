@@ -27,6 +27,10 @@ export class Outbox {
     return this.edits.getState()
   }
 
+  hasUpload(fileKey: string): boolean {
+    return this.listEdits().some((edit) => edit.uploads.some(({ key }) => key === fileKey))
+  }
+
   /** Stores the edits in one write, so that either all of them or none are queued. */
   async append(
     edits: Omit<OutboxEdit, 'sequence'>[],

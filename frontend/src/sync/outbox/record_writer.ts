@@ -1,7 +1,7 @@
 import { getPetId, type RecordFields, type RecordType, type Row } from '@/domain/records'
 
 import { createPatchBody } from './edit_body'
-import type { FileReference } from '../cache/file_cache'
+import type { FileCache, FileReference } from '../cache/file_cache'
 import type { Outbox } from './outbox'
 import type { EditBody, OutboxEdit } from './outbox_edit'
 import { applyEdits } from './overlay'
@@ -17,6 +17,7 @@ type RecordIdentity = Pick<
 interface RecordWriterOptions {
   outbox: Outbox
   cache: RecordCache
+  fileCache: FileCache
   userId: string
   createId(): string
 }
@@ -83,7 +84,8 @@ export class RecordWriter {
     const identity = identifyRecord(recordType, row)
     const [rejectedEdit] = this.listBlockedEdits(row.id)
     if (rejectedEdit?.operation === 'create') {
-      const unsentEdits = await this.discardEdit(rejectedEdit)
+      const unsentEdits = this.listEditsToDiscard(rejectedEdit)
+      await this.outbox.remove(unsentEdits)
       return () => this.outbox.put(unsentEdits)
     }
 
@@ -111,10 +113,10 @@ export class RecordWriter {
       .filter(({ recordId, petId }) => [recordId, petId].includes(edit.recordId))
   }
 
-  async discardEdit(edit: OutboxEdit): Promise<OutboxEdit[]> {
+  async discardEdit(edit: OutboxEdit): Promise<void> {
     const edits = this.listEditsToDiscard(edit)
     await this.outbox.remove(edits)
-    return edits
+    await this.deleteUnusedUploads(edits)
   }
 
   /** Returns the record's rejected edit followed by its later edits, none of which was sent. */
@@ -155,6 +157,13 @@ export class RecordWriter {
       uploads
     }
     await this.outbox.put([mergedEdit], laterEdits)
+    await this.deleteUnusedUploads(blockedEdits)
+  }
+
+  private async deleteUnusedUploads(removedEdits: OutboxEdit[]): Promise<void> {
+    for (const file of removedEdits.flatMap((edit) => edit.uploads)) {
+      if (!this.outbox.hasUpload(file.key)) await this.options.fileCache.deleteFile(file)
+    }
   }
 
   private async findServerRow(identity: RecordIdentity): Promise<Row | undefined> {
