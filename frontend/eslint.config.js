@@ -109,7 +109,7 @@ module.exports = defineConfig([
   },
   {
     // Playwright names a fixture's callback `use`, and requires destructuring even when empty.
-    files: ['test/e2e/**', 'test/screenshots/**'],
+    files: ['test/e2e/**', 'test/screenshots/**', 'test/benchmark/**'],
     rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' }
   }
 ])

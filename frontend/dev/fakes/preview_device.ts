@@ -1,3 +1,5 @@
+import type { navigationRef } from '@/app/navigation_ref'
+
 import type { DeviceScript } from './device_script'
 import type { FakeServices } from './fake_services'
 
@@ -11,5 +13,7 @@ declare global {
     initialDeviceScript?: Partial<DeviceScript>
     /** The preview's stand-ins, for end-to-end tests and the browser console. */
     previewDevice: PreviewDevice
+    /** Opens any screen, for the benchmark and the browser console. */
+    previewNavigation: typeof navigationRef
   }
 }

@@ -11,6 +11,7 @@ import { useRuntimeState } from '@/sync/hooks/use_runtime'
 import { navigationTheme } from '@/theme/navigation_theme'
 
 import { HouseholdEffects } from './household_effects'
+import { navigationRef } from './navigation_ref'
 import { SCREENS } from './screens'
 
 const Stack = createNativeStackNavigator<RootRoutes>()
@@ -29,6 +30,7 @@ export function RootNavigator({ stage }: RootNavigatorProps): ReactNode {
 
   return (
     <NavigationContainer
+      ref={navigationRef}
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
       onReady={() => setIsReady(true)}

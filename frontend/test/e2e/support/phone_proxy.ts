@@ -19,7 +19,10 @@ export interface PhoneProxy {
 }
 
 /** Serves the preview and forwards `API_PATH` to `serverUrl`, as one phone's network. */
-export async function startPhoneProxy(serverUrl: string): Promise<PhoneProxy> {
+export async function startPhoneProxy(
+  serverUrl: string,
+  socketUrl = serverUrl
+): Promise<PhoneProxy> {
   const servePreview = sirv(PREVIEW_DIRECTORY, { single: true, maxAge: 3600 })
   const openWebSockets = new Set<Duplex>()
   const upstreamCompletions: Promise<unknown>[] = []
@@ -40,7 +43,7 @@ export async function startPhoneProxy(serverUrl: string): Promise<PhoneProxy> {
   }
 
   function forwardWebSocket(request: IncomingMessage, socket: Duplex): void {
-    const { hostname, port } = new URL(serverUrl)
+    const { hostname, port } = new URL(socketUrl)
     const upstream = connect(Number(port), hostname)
     const headerLines = Object.entries(request.headers).map(([name, value]) => `${name}: ${value}`)
     upstream.write(
