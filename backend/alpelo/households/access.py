@@ -12,11 +12,19 @@ from django.utils.translation import gettext as _
 
 from alpelo.accounts.models import User
 from alpelo.core.errors import ApiError
-from alpelo.households.models import Membership, Role
+from alpelo.households.models import Household, Membership, Role
 from alpelo.households.reconciliation import reconcile_household
 from alpelo.sync.writes import HouseholdWrite, write_household
 
 ROLE_RANKS = {Role.VIEWER.value: 0, Role.RECORDER.value: 1, Role.OWNER.value: 2}
+
+PERMANENT_MEMBER_HOUSEHOLD_SQL = f"""
+    SELECT * FROM {Household._meta.db_table} household WHERE id = %s AND EXISTS (
+        SELECT FROM {Membership._meta.db_table}
+        WHERE household_id = household.id AND user_id = %s
+        AND deleted_at IS NULL AND ends_at IS NULL
+    )
+"""
 
 
 def get_household_ids(*, user: User) -> list[UUID]:
@@ -36,6 +44,17 @@ def get_membership(*, user: User, household_id: UUID | QuerySet[Any, Any]) -> Me
     if reconcile_household(household=member.household):
         member.household.refresh_from_db()
     return member
+
+
+def get_readable_household(*, user: User, household_id: UUID) -> Household:
+    """Return the household of `get_membership`, faster for a member without an end date.
+
+    Building that function's query takes most of a `GET /sync` that finds no change.
+    """
+    for household in Household.objects.raw(PERMANENT_MEMBER_HOUSEHOLD_SQL, [household_id, user.id]):
+        if not reconcile_household(household=household):
+            return household
+    return get_membership(user=user, household_id=household_id).household
 
 
 def require_role(*, member: Membership, role: Role) -> None:

@@ -5,6 +5,7 @@ columns directly (see `rows.py`).
 """
 
 from copy import copy
+from functools import cache
 from typing import Any, ClassVar, TypeVar
 
 from django.db import models
@@ -78,6 +79,12 @@ class RecordSerializer(serializers.ModelSerializer[RecordT]):
 class PetRecordSerializer(RecordSerializer[RecordT]):
     household_id = serializers.UUIDField(read_only=True)
     pet_id = serializers.UUIDField()
+
+
+@cache
+def get_output_serializer(serializer_class: type[RecordSerializer[Any]]) -> RecordSerializer[Any]:
+    """Return a shared instance for `to_representation`, so that its fields are built once."""
+    return serializer_class()
 
 
 def apply_changes(*, record: SyncedRecord, changes: dict[str, Any]) -> None:

@@ -8,7 +8,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from alpelo.accounts.authentication import get_user
-from alpelo.households.access import get_membership
+from alpelo.households.access import get_readable_household
 from alpelo.sync.pages import ResetReason, build_sync_page
 from alpelo.sync.record_types import RECORD_SERIALIZERS
 from alpelo.sync.viewsets import parse_uuid
@@ -43,6 +43,6 @@ class SyncView(APIView):
     def get(self, request: Request) -> Response:
         query = request.query_params
         household_id = parse_uuid(field="household_id", value=query.get("household_id"))
-        member = get_membership(user=get_user(request), household_id=household_id)
-        page = build_sync_page(household=member.household, cursor=query.get("since"))
+        household = get_readable_household(user=get_user(request), household_id=household_id)
+        page = build_sync_page(household=household, cursor=query.get("since"))
         return Response(page)

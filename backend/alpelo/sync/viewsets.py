@@ -21,7 +21,7 @@ from alpelo.households.access import get_membership, require_role, write_as_memb
 from alpelo.households.models import Membership, Role
 from alpelo.sync.errors import build_id_conflict_error, build_record_deleted_error
 from alpelo.sync.models import HouseholdRecord
-from alpelo.sync.serializers import apply_changes
+from alpelo.sync.serializers import apply_changes, get_output_serializer
 from alpelo.sync.writes import HouseholdWrite
 
 IDEMPOTENCY_KEY_PARAMETER = OpenApiParameter(
@@ -96,7 +96,8 @@ class LockedRecordViewSet(GenericViewSet[RecordT]):
         return changes
 
     def build_response(self, record: RecordT, status_code: int = status.HTTP_200_OK) -> Response:
-        return Response(self.get_serializer(record).data, status=status_code)
+        serializer = get_output_serializer(self.get_serializer_class())
+        return Response(serializer.to_representation(record), status=status_code)
 
 
 class EditableRecordViewSet(LockedRecordViewSet[RecordT]):

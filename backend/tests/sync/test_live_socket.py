@@ -5,7 +5,6 @@ from unittest.mock import patch
 
 import pytest
 from channels.db import database_sync_to_async
-from channels.layers import channel_layers
 from channels.testing import WebsocketCommunicator
 from django.utils import timezone
 
@@ -38,7 +37,6 @@ async def new_socket() -> AsyncIterator[WebsocketCommunicator]:
     await communicator.connect(TIMEOUT_SECONDS)
     yield communicator
     await communicator.disconnect(timeout=TIMEOUT_SECONDS)
-    await channel_layers["default"].flush()
 
 
 @pytest.fixture
