@@ -6,7 +6,7 @@ columns directly (see `rows.py`).
 
 from copy import copy
 from functools import cache
-from typing import Any, ClassVar, TypeVar
+from typing import Any, ClassVar, Self, TypeVar
 
 from django.db import models
 from rest_framework import serializers
@@ -49,6 +49,12 @@ class RecordSerializer(serializers.ModelSerializer[RecordT]):
         model: type[RecordT] = cls.Meta.model
         return model
 
+    @classmethod
+    @cache
+    def get_shared_instance(cls) -> Self:
+        """Return an instance for `to_representation` only, so that its fields are built once."""
+        return cls()
+
     @property
     def household(self) -> Household:
         household: Household = self.context["household"]
@@ -79,12 +85,6 @@ class RecordSerializer(serializers.ModelSerializer[RecordT]):
 class PetRecordSerializer(RecordSerializer[RecordT]):
     household_id = serializers.UUIDField(read_only=True)
     pet_id = serializers.UUIDField()
-
-
-@cache
-def get_output_serializer(serializer_class: type[RecordSerializer[Any]]) -> RecordSerializer[Any]:
-    """Return a shared instance for `to_representation`, so that its fields are built once."""
-    return serializer_class()
 
 
 def apply_changes(*, record: SyncedRecord, changes: dict[str, Any]) -> None:

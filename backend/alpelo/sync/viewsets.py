@@ -21,7 +21,7 @@ from alpelo.households.access import get_membership, require_role, write_as_memb
 from alpelo.households.models import Membership, Role
 from alpelo.sync.errors import build_id_conflict_error, build_record_deleted_error
 from alpelo.sync.models import HouseholdRecord
-from alpelo.sync.serializers import apply_changes, get_output_serializer
+from alpelo.sync.serializers import RecordSerializer, apply_changes
 from alpelo.sync.writes import HouseholdWrite
 
 IDEMPOTENCY_KEY_PARAMETER = OpenApiParameter(
@@ -66,6 +66,7 @@ class LockedRecordViewSet(GenericViewSet[RecordT]):
     """Finds and locks the record in the URL. It has no routes; subclasses add theirs."""
 
     schema = RecordSchema()
+    serializer_class: type[RecordSerializer[RecordT]]
     lookup_value_converter = "uuid"
     write_role: ClassVar[Role] = Role.RECORDER
 
@@ -96,7 +97,7 @@ class LockedRecordViewSet(GenericViewSet[RecordT]):
         return changes
 
     def build_response(self, record: RecordT, status_code: int = status.HTTP_200_OK) -> Response:
-        serializer = get_output_serializer(self.get_serializer_class())
+        serializer = self.serializer_class.get_shared_instance()
         return Response(serializer.to_representation(record), status=status_code)
 
 
