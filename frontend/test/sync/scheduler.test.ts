@@ -126,3 +126,11 @@ test('a launch sends no queued edit before it has the session', async () => {
 
   expect(sendRequest).not.toHaveBeenCalled()
 })
+
+test('signing out deletes temporary files, such as a shared export', async () => {
+  const deleteTemporaryFiles = jest.spyOn(device.files, 'deleteTemporaryFiles')
+
+  await runtime.signOut()
+
+  expect(deleteTemporaryFiles).toHaveBeenCalled()
+})

@@ -67,5 +67,6 @@ export class AccountRuntime {
     await device.notifications.cancel(await device.notifications.listScheduledIds())
     await device.storage.multiRemove(await listKeys(device.storage, getAccountPrefix(userId)))
     await device.files.deletePath(getAccountDirectory(userId))
+    await device.files.deleteTemporaryFiles()
   }
 }
