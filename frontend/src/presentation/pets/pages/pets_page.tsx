@@ -2,6 +2,7 @@ import Plus from 'lucide-react-native/icons/plus'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import type { Pet } from '@/domain/records'
 import { useSyncNow } from '@/sync/hooks/use_account'
 import { useActivePets, useHousehold, usePets } from '@/sync/hooks/use_household'
 import { usePlan } from '@/sync/hooks/use_plan'
@@ -10,12 +11,20 @@ import { ClinicsSection } from '../../clinics/components/clinics_section'
 import { EmptyState } from '../../components/empty_state'
 import { Fab } from '../../components/fab'
 import { Page } from '../../components/page'
+import { PageList } from '../../components/page_list'
+import { SectionHeader } from '../../components/section_header'
 import { useAction } from '../../errors/use_action'
 import { TotalsLink } from '../../expenses/components/totals_link'
 import { PetSelectionBanner } from '../../plans/components/pet_selection_banner'
 import { useMemberName } from '../../records/use_member_name'
-import { PetSection } from '../components/pet_section'
+import { PetListCard } from '../components/pet_list_card'
 import { useAddPet } from '../use_add_pet'
+
+type InactiveSection = 'deactivated' | 'archived'
+
+function listSectionItems(section: InactiveSection, pets: Pet[]): (InactiveSection | Pet)[] {
+  return pets.length > 0 ? [section, ...pets] : []
+}
 
 export function PetsPage(): ReactElement {
   const { t } = useTranslation(['pets', 'common', 'expenses'])
@@ -27,38 +36,63 @@ export function PetsPage(): ReactElement {
   const pets = usePets()
   const activePets = useActivePets()
   const inactivePets = pets.filter((pet) => !pet.active)
+  const items = [
+    ...activePets,
+    ...listSectionItems(
+      'deactivated',
+      inactivePets.filter((pet) => pet.is_deactivated_by_plan)
+    ),
+    ...listSectionItems(
+      'archived',
+      inactivePets.filter((pet) => !pet.is_deactivated_by_plan)
+    )
+  ]
 
   return (
     <Page
       title={t('common:tabs.pets')}
       leading="none"
-      onRefresh={syncNow}
+      body="fixed"
       fab={isOwner && pets.length > 0 && <Fab label={t('add')} onPress={addPet.run} />}
     >
-      <PetSelectionBanner />
-      {pets.length === 0 && (
-        <EmptyState
-          illustration="pets"
-          title={t('empty.title')}
-          message={isOwner ? t('empty.owner') : t('empty.member', { owner: ownerName })}
-          action={isOwner ? { label: t('add'), icon: Plus, onPress: addPet.run } : undefined}
-        />
-      )}
-      <PetSection
-        title={t('sections.active')}
-        detail={t('sections.usage', { used: activePets.length, limit })}
-        pets={activePets}
+      <PageList
+        items={items}
+        renderItem={(item) =>
+          typeof item === 'string' ? (
+            <SectionHeader title={t(`sections.${item}`)} />
+          ) : (
+            <PetListCard pet={item} />
+          )
+        }
+        getKey={(item) => (typeof item === 'string' ? item : item.id)}
+        getItemType={(item) => (typeof item === 'string' ? 'heading' : 'pet')}
+        onRefresh={syncNow}
+        header={
+          <>
+            <PetSelectionBanner />
+            {pets.length === 0 && (
+              <EmptyState
+                illustration="pets"
+                title={t('empty.title')}
+                message={isOwner ? t('empty.owner') : t('empty.member', { owner: ownerName })}
+                action={isOwner ? { label: t('add'), icon: Plus, onPress: addPet.run } : undefined}
+              />
+            )}
+            {activePets.length > 0 && (
+              <SectionHeader
+                title={t('sections.active')}
+                detail={t('sections.usage', { used: activePets.length, limit })}
+              />
+            )}
+          </>
+        }
+        footer={
+          <>
+            <ClinicsSection />
+            {pets.length > 0 && <TotalsLink heading={t('expenses:totals.heading')} />}
+          </>
+        }
       />
-      <PetSection
-        title={t('sections.deactivated')}
-        pets={inactivePets.filter((pet) => pet.is_deactivated_by_plan)}
-      />
-      <PetSection
-        title={t('sections.archived')}
-        pets={inactivePets.filter((pet) => !pet.is_deactivated_by_plan)}
-      />
-      <ClinicsSection />
-      {pets.length > 0 && <TotalsLink heading={t('expenses:totals.heading')} />}
     </Page>
   )
 }

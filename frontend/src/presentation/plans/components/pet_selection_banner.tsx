@@ -9,7 +9,7 @@ import type { Preference } from '@/sync/storage/preference_store'
 import { Banner } from '../../components/banner'
 import { useAppNavigation } from '../../navigation/use_app_navigation'
 import { useMemberName } from '../../records/use_member_name'
-import { useCurrentTreatments } from '../use_current_treatments'
+import { useTreatedPetIds } from '../use_treated_pet_ids'
 
 /** By pet id, the pet's version when its warning was dismissed. A later deactivation warns again. */
 const DISMISSED_WARNINGS: Preference<Record<string, number>> = {
@@ -24,12 +24,11 @@ export function PetSelectionBanner(): ReactNode {
   const navigation = useAppNavigation()
   const { household, isOwner } = useHousehold()
   const ownerName = useMemberName()(household.owner_id)
-  const treatments = useCurrentTreatments()
   const [dismissedVersions, setDismissedVersions] = useAccountPreference(DISMISSED_WARNINGS)
   const deactivatedPets = usePets().filter((pet) => pet.is_deactivated_by_plan)
+  const treatedIds = useTreatedPetIds(deactivatedPets)
   const treatedPets = deactivatedPets.filter(
-    ({ id, version }) =>
-      dismissedVersions[id] !== version && treatments.some(({ pet_id }) => pet_id === id)
+    ({ id, version }) => dismissedVersions[id] !== version && treatedIds.has(id)
   )
   const needsSelection = household.needs_pet_selection && deactivatedPets.length > 0
   const action = isOwner

@@ -17,7 +17,7 @@ import { useSnackbar } from '../../components/use_snackbar'
 import { useAction } from '../../errors/use_action'
 import type { PageProps } from '../../navigation/screen_definition'
 import { PetChoiceRow } from '../components/pet_choice_row'
-import { useCurrentTreatments } from '../use_current_treatments'
+import { useTreatedPetIds } from '../use_treated_pet_ids'
 
 export function PetSelectionPage({ navigation }: PageProps<'PetSelection'>): ReactNode {
   const { t } = useTranslation(['plans', 'common'])
@@ -32,8 +32,8 @@ export function PetSelectionPage({ navigation }: PageProps<'PetSelection'>): Rea
   const { household } = useHousehold()
   const plan = usePlan()
   const limit = plan.limits.active_pets
-  const treatedIds = new Set(useCurrentTreatments().map(({ pet_id }) => pet_id))
   const pets = usePets().filter((pet) => pet.active || pet.is_deactivated_by_plan)
+  const treatedIds = useTreatedPetIds(pets)
   // Only the pets that the owner touched, so that the others follow the server.
   const [choices, setChoices] = useState<Record<string, boolean>>({})
   const selectedIds = pets.filter((pet) => choices[pet.id] ?? pet.active).map(({ id }) => id)
