@@ -4,6 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
+from django.core.files.storage import default_storage
 from django.db.models import F, Q, QuerySet
 from django.utils import timezone, translation
 
@@ -55,6 +56,9 @@ def _render_report(report: Report) -> bytes:
     from alpelo.reports.pdf import render_pdf
 
     pet = report.pet
+    # A restore can bring back a row whose file is gone, and the record matters more than its photo.
+    if pet.photo and not default_storage.exists(str(pet.photo.content.name)):
+        pet.photo = None
     with (
         translation.override(report.language),
         timezone.override(ZoneInfo(pet.household.time_zone)),

@@ -95,6 +95,14 @@ def test_every_page_names_the_pet_and_its_source_in_the_requested_language(pet: 
     assert all("Toby" in text and "No reemplazan un certificado" in text for text in page_texts)
 
 
+def test_a_photo_that_the_storage_has_lost_is_left_out(pet: Pet) -> None:
+    photo = create_stored_file(pet.household)
+    save_record(pet, photo=photo)
+    photo.content.delete(save=False)
+
+    assert pet.name in read_text(render_report(pet))
+
+
 def test_the_photo_and_the_font_are_embedded(pet: Pet) -> None:
     save_record(pet, photo=create_stored_file(pet.household))
 
