@@ -55,7 +55,7 @@
   </section>
   <section class="card">
     <h2>5. How long we keep it</h2>
-    <p>We keep your data while you have an account. A deleted record is erased for good after 30 days. When a household or an account is deleted, its data is erased at once; what you logged in other people’s households stays, without your name.</p>
+    <p>We keep your data while you have an account. A deleted record is erased for good after 30 days. When a household or an account is deleted, its data is erased at once; what you logged in other people’s households stays, without your name. Backups can hold a copy for up to 30 more days.</p>
   </section>
   <section class="card">
     <h2>6. Your rights</h2>

@@ -55,7 +55,7 @@
   </section>
   <section class="card">
     <h2>5. Cuánto tiempo los guardamos</h2>
-    <p>Guardamos tus datos mientras tengas cuenta. Un registro eliminado se borra de forma definitiva a los 30 días. Al eliminar un hogar o una cuenta, sus datos se borran de inmediato; lo que registraste en hogares de otras personas se conserva sin tu nombre.</p>
+    <p>Guardamos tus datos mientras tengas cuenta. Un registro eliminado se borra de forma definitiva a los 30 días. Al eliminar un hogar o una cuenta, sus datos se borran de inmediato; lo que registraste en hogares de otras personas se conserva sin tu nombre. Las copias de seguridad pueden guardarlos hasta 30 días más.</p>
   </section>
   <section class="card">
     <h2>6. Tus derechos</h2>
