@@ -12,7 +12,11 @@ interface CrashPageProps {
 export function CrashPage({ onRetry }: CrashPageProps): ReactNode {
   return (
     <View style={styles.page}>
-      <ErrorState message={i18n.t('sync:errors.crash')} onRetry={onRetry} />
+      <ErrorState
+        title={i18n.t('sync:errors.crashTitle')}
+        message={i18n.t('sync:errors.crash')}
+        onRetry={onRetry}
+      />
     </View>
   )
 }

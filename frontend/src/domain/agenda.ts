@@ -60,7 +60,7 @@ export function listAgendaEvents({ dueItems, doses, records }: AgendaSources): A
   ]
 }
 
-export function isOverdueEvent(event: AgendaEvent, today: CalendarDate): boolean {
+function isOverdueEvent(event: AgendaEvent, today: CalendarDate): boolean {
   return event.kind === 'due' && isOverdue(event.date, today)
 }
 

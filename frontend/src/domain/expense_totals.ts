@@ -15,7 +15,7 @@ export interface Total<Key> {
 }
 
 export const CURRENT_MONTH: Period = { unit: 'month', offset: 0 }
-export const PERIODS_PER_PAGE = 6
+const PERIODS_PER_PAGE = 6
 
 export function getPeriodStart({ unit, offset }: Period, today: CalendarDate): CalendarDate {
   return unit === 'month'

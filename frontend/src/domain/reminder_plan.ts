@@ -4,7 +4,7 @@ import type { DueItem } from './due_items'
 import type { Dose } from './records'
 
 /** Android holds 50 pending notifications; one stays free for the test notification. */
-export const MAXIMUM_SLOT_COUNT = 49
+const MAXIMUM_SLOT_COUNT = 49
 const RESERVED_DUE_SLOT_COUNT = 15
 const DUE_TIME = '09:00'
 const ADVANCE_DAY_COUNT = 7

@@ -64,6 +64,10 @@ export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1)
 }
 
+export function uncapitalizeText(text: string): string {
+  return text.charAt(0).toLowerCase() + text.slice(1)
+}
+
 export function createFormatters(language: Language): Formatters {
   const t = i18n.getFixedT(language, 'common')
   const symbols = SYMBOLS[language]

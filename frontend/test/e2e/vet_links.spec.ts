@@ -35,7 +35,7 @@ test('acceptance 9: a free link lasts 7 days, shows the card without sign-in and
   await clickButton(phone.page, 'Create link')
   await expect(phone.page.getByText('New link')).toBeVisible()
   await clickButton(phone.page, 'Create link')
-  await clickButton(phone.page, 'Send link')
+  await clickButton(phone.page, 'Share link')
   await expect(getVisibleText(phone.page, 'Expires in 7 days (Jan 21)')).toBeVisible()
 
   const [message] = (await phone.getDeviceCalls()).sharedTexts

@@ -163,7 +163,7 @@ describe('after a downgrade', () => {
     await pressText('Choose active pets')
     await pressText('Kira')
 
-    expect(screen.getByText('Remove 1 pet to continue.')).toBeOnTheScreen()
+    expect(screen.getByText('Deselect 1 pet to continue.')).toBeOnTheScreen()
     expect(screen.getByRole('button', { name: 'Save choice' })).toBeDisabled()
   })
 

@@ -145,12 +145,12 @@ describe('launch gift', () => {
 })
 
 describe('book', () => {
-  it('turns from the cover to the story, the vaccine card, the weight curve and the stamps', async () => {
+  it('turns from the cover to the story, the vaccination card, the weight curve and the stamps', async () => {
     const rows = { vaccines: [buildVaccine()], weights: [buildWeight()] }
     const { press } = await openHome({ plan: 'standard', rows })
     await press('Open the book')
 
-    for (const name of ['The story', 'Vaccine card', 'Weight curve', '0 of 47 stamps']) {
+    for (const name of ['The story', 'Vaccination card', 'Weight curve', '0 of 47 stamps']) {
       await press('Next page')
       expect(await screen.findByRole('heading', { name })).toBeOnTheScreen()
     }

@@ -51,7 +51,7 @@ describe('creating a vet link', () => {
     await user.paste(screen.getByLabelText('Who is it for?'), ' Dra. Paz ')
     await pressControl('Create link')
 
-    expect(await screen.findByText("Toby's link")).toBeOnTheScreen()
+    expect(await screen.findByText('Toby’s link')).toBeOnTheScreen()
     expect(server.listRequestBodies('post', '/vet-links')).toEqual([
       { pet_id: toby.id, scope: 'full', days: 30, recipient_name: 'Dra. Paz' }
     ])
@@ -78,7 +78,7 @@ describe('creating a vet link', () => {
     await pressControl('Create link')
     await pressControl('Revoke and create')
 
-    await screen.findByText("Toby's link")
+    await screen.findByText('Toby’s link')
     expect([...server.vetLinks.values()]).toMatchObject([{ pet_id: toby.id }])
   })
 
@@ -101,7 +101,7 @@ describe('a vet link', () => {
   it('is shared with its URL', async () => {
     const { pressControl, device } = await createLink()
 
-    await pressControl('Send link')
+    await pressControl('Share link')
 
     expect(device.calls.sharedTexts).toEqual([expect.stringMatching(URL_PATTERN)])
   })
@@ -136,7 +136,7 @@ describe('a vet link', () => {
 
     await pressControl(/Vaccination card/)
 
-    expect(await screen.findByText("This phone doesn't have the address")).toBeOnTheScreen()
+    expect(await screen.findByText('You cannot share it from this phone')).toBeOnTheScreen()
   })
 })
 
@@ -200,7 +200,7 @@ describe('the record as a PDF', () => {
     const { pressControl, server, t } = await requestPdf({
       prepare: ({ server }) => void server.addRoute(answerPolls('failed'))
     })
-    await screen.findByText(/The PDF couldn't be created/)
+    await screen.findByText('Your records are safe. Try again.')
     server.addRoute(defineRoute('get', '/reports/{id}', () => buildReport({ status: 'ready' })))
 
     await pressControl(t('common:actions.retry'))

@@ -19,8 +19,8 @@ export const agenda = defineTranslations({
       allCategories: 'Todo'
     },
     sections: { overdue: 'Vencido', upcoming: 'Más adelante' },
-    overdueNotice_one: 'Hay {{count}} pendiente vencido.',
-    overdueNotice_other: 'Hay {{count}} pendientes vencidos.',
+    overdueNotice_one: 'Hay {{count}} fecha vencida.',
+    overdueNotice_other: 'Hay {{count}} fechas vencidas.',
     showOverdue: 'Ver lo vencido',
     logged: '{{type}} registrada',
     emptyDay: 'No hay nada para este día.',

@@ -9,8 +9,9 @@ export const auth = defineTranslations({
       skip: 'Ya tengo cuenta',
       position: 'Paso {{position}} de {{total}}',
       record: {
-        title: 'Toda su salud, a la mano',
-        message: 'Vacunas, purgas, peso y consultas de cada mascota, contigo aunque no haya señal.',
+        title: 'Su salud, a la mano',
+        message:
+          'Las vacunas, el peso y las visitas de cada mascota van contigo, aunque no haya señal.',
         exampleTitle: 'Peso · Toby',
         exampleStatus: '12,4 kg, igual que el mes pasado'
       },
@@ -54,7 +55,7 @@ export const auth = defineTranslations({
       nothingToPaste: 'No hay ningún código copiado. Cópialo del correo o escríbelo.',
       incomplete: 'Escribe los seis dígitos.',
       submit: 'Entrar',
-      help: 'Vence en 10 minutos. Si no llega, mira en spam.',
+      help: 'Vence en 10 minutos. ¿No llega? Mira en spam.',
       resend: 'Enviar otro código',
       resendIn: 'Podrás pedir otro en {{seconds}} s',
       resent: 'Te enviamos un código nuevo.'
@@ -80,7 +81,7 @@ export const auth = defineTranslations({
       position: 'Step {{position}} of {{total}}',
       record: {
         title: 'Their health, at hand',
-        message: 'Each pet’s vaccines, deworming, weight and visits, with you even with no signal.',
+        message: 'Each pet’s vaccines, weight and visits go with you, even without a signal.',
         exampleTitle: 'Weight · Toby',
         exampleStatus: '12.4 kg, the same as last month'
       },
@@ -124,7 +125,7 @@ export const auth = defineTranslations({
       nothingToPaste: 'No code has been copied. Copy it from the email or type it.',
       incomplete: 'Enter all six digits.',
       submit: 'Sign in',
-      help: 'It expires in 10 minutes. Not there? Look in your spam folder.',
+      help: 'It expires in 10 minutes. Not there? Check spam.',
       resend: 'Send another code',
       resendIn: 'You can ask for another in {{seconds}} s',
       resent: 'We sent you a new code.'

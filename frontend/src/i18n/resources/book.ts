@@ -89,16 +89,16 @@ export const book = defineTranslations({
       bornUnknown: 'Nobody knows when {{name}} was born, but the timing was perfect.',
       home: 'Then came the cheerful takeover of {{household}}.',
       rescued: 'A rescue changed everything, and {{household}} became home.',
-      family_one: 'Favourite person: {{names}}.',
+      family_one: 'Favorite person: {{names}}.',
       family_other: 'The crew: {{names}}.',
       species: 'Species',
       age: 'Age',
       breed: 'Breed',
-      color: 'Colour'
+      color: 'Color'
     },
     moments: { title: 'The big days' },
     vaccines: {
-      title: 'Vaccine card',
+      title: 'Vaccination card',
       batch: 'Batch {{batch}}',
       empty: 'Every vaccine that you log goes on this page.',
       disclaimer: 'It does not replace a vet-signed certificate.'
@@ -116,7 +116,7 @@ export const book = defineTranslations({
     locked: {
       title: 'Their story, as a book',
       message:
-        'The book gathers the story, the vaccine card, the weight curve and the stamps. It comes with the paid plans; stamps are always free.'
+        'The book gathers the story, the vaccination card, the weight curve and the stamps. It comes with the paid plans; stamps are always free.'
     },
     appearance: {
       title: 'Decoration and theme',

@@ -6,15 +6,15 @@ export const clinics = defineTranslations({
     add: 'Agregar clínica',
     summary: {
       title: 'Clínicas veterinarias',
-      emergency: 'Urgencias: {{name}}',
+      emergency: 'Para urgencias: {{name}}',
       missing: 'Falta la clínica de urgencias',
       heading: 'Quién las atiende'
     },
     empty: {
-      title: 'Ten a mano a tu veterinario',
+      title: 'Ten a la mano a tu veterinario',
       owner: 'Guarda su teléfono y todo el hogar podrá llamar con un toque.'
     },
-    note: 'El botón de urgencias llama a {{name}}, incluso sin internet.',
+    note: 'El botón de urgencias llama a {{name}}, incluso sin conexión.',
     form: {
       newTitle: 'Nueva clínica',
       editTitle: 'Editar clínica',
@@ -27,11 +27,12 @@ export const clinics = defineTranslations({
       emergencyHint: 'El botón de urgencias llamará a este número.',
       replaces: 'Solo puede haber una: reemplazará a {{name}}.',
       delete: 'Eliminar clínica',
-      deleted: 'Eliminaste {{name}}.'
+      deleted: 'Eliminaste {{name}}'
     },
     call: {
       clinic: 'Llamar a {{name}}',
       emergency: 'Llamar a la clínica de urgencias',
+      emergencyCompact: 'Llamar a urgencias',
       emergencyShort: 'Urgencias',
       failedTitle: 'No pudimos iniciar la llamada',
       failedMessage: 'Marca este número para llamar a {{name}}: {{phone}}',
@@ -51,7 +52,7 @@ export const clinics = defineTranslations({
     add: 'Add clinic',
     summary: {
       title: 'Vet clinics',
-      emergency: 'Emergency: {{name}}',
+      emergency: 'For emergencies: {{name}}',
       missing: 'No emergency clinic yet',
       heading: 'Who treats them'
     },
@@ -59,7 +60,7 @@ export const clinics = defineTranslations({
       title: 'Keep your vet at hand',
       owner: 'Save the number and everyone at home can call with one tap.'
     },
-    note: 'The emergency button calls {{name}}, even without internet.',
+    note: 'The emergency button calls {{name}}, even offline.',
     form: {
       newTitle: 'New clinic',
       editTitle: 'Edit clinic',
@@ -72,11 +73,12 @@ export const clinics = defineTranslations({
       emergencyHint: 'The emergency button will call this number.',
       replaces: 'There can be only one: it will replace {{name}}.',
       delete: 'Delete clinic',
-      deleted: '{{name}} was deleted.'
+      deleted: 'You deleted {{name}}'
     },
     call: {
       clinic: 'Call {{name}}',
       emergency: 'Call emergency clinic',
+      emergencyCompact: 'Call emergency clinic',
       emergencyShort: 'Emergency',
       failedTitle: 'We could not start the call',
       failedMessage: 'Dial this number to call {{name}}: {{phone}}',

@@ -137,15 +137,15 @@ export const common = defineTranslations({
       discardMessage: 'What you entered has not been saved.',
       keepEditing: 'Keep editing',
       saveFailed: 'Could not save',
-      chooseDate: 'Choose a date',
-      chooseTime: 'Choose a time',
+      chooseDate: 'Pick a date',
+      chooseTime: 'Pick a time',
       chooseOption: 'Choose',
       addTo: 'Add to {{label}}'
     },
     validation: {
       required: 'Fill in this field.',
       choiceRequired: 'Choose an option.',
-      dateRequired: 'Choose a date.',
+      dateRequired: 'Pick a date.',
       tooLong: 'Use at most {{maximum}} characters.',
       futureDate: 'The date cannot be in the future.',
       dateNotAfter: 'It must be after {{date}}.',

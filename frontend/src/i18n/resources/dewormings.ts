@@ -4,7 +4,7 @@ export const dewormings = defineTranslations({
   es: {
     history: 'Anteriores',
     noDate: 'Sin próxima fecha',
-    addDate: 'Poner fecha',
+    addDate: 'Agregar fecha',
     superseded: 'Hay una desparasitación más reciente de este tipo, y esa fija la próxima fecha.',
     empty: {
       title: 'Aún no hay desparasitaciones',
@@ -47,7 +47,7 @@ export const dewormings = defineTranslations({
   en: {
     history: 'Earlier',
     noDate: 'No next date',
-    addDate: 'Set a date',
+    addDate: 'Add date',
     superseded: 'There is a later deworming of this type, and that one sets the next date.',
     empty: {
       title: 'No deworming yet',

@@ -37,7 +37,7 @@ export const documents = defineTranslations({
     },
     form: {
       title: 'Título',
-      titlePlaceholder: 'Por ejemplo, cuadro hemático',
+      titlePlaceholder: 'Ej.: cuadro hemático',
       type: 'Tipo',
       replaceFile: 'Reemplazar el archivo',
       pagesHint: 'Toca una página para girarla, moverla o repetirla.',
@@ -125,7 +125,7 @@ export const documents = defineTranslations({
     },
     form: {
       title: 'Title',
-      titlePlaceholder: 'For example, blood count',
+      titlePlaceholder: 'E.g. blood count',
       type: 'Type',
       replaceFile: 'Replace the file',
       pagesHint: 'Tap a page to rotate, move or retake it.',

@@ -29,7 +29,7 @@ export const expenses = defineTranslations({
     },
     empty: {
       title: 'Aún no hay gastos',
-      message: 'Aquí queda lo que se paga por la comida, las consultas y los cuidados de {{name}}.'
+      message: 'Aquí queda lo que se paga por la comida, las visitas y los cuidados de {{name}}.'
     },
     totals: {
       title: 'Gastos del hogar',
@@ -62,7 +62,7 @@ export const expenses = defineTranslations({
       message:
         'Los planes de pago suman los gastos por mes, categoría y mascota, incluidos los que ya registraste.',
       action: 'Desbloquear totales',
-      linkSubtitle: 'Con los planes de pago'
+      linkSubtitle: 'Con un plan de pago'
     }
   },
   en: {
@@ -93,7 +93,7 @@ export const expenses = defineTranslations({
     },
     empty: {
       title: 'No expenses yet',
-      message: 'What is paid for {{name}}’s food, visits and care goes here.'
+      message: 'What you pay for {{name}}’s food, visits and care goes here.'
     },
     totals: {
       title: 'Household expenses',
@@ -126,7 +126,7 @@ export const expenses = defineTranslations({
       message:
         'Paid plans add up expenses by month, category and pet, including those you have already logged.',
       action: 'Unlock totals',
-      linkSubtitle: 'On paid plans'
+      linkSubtitle: 'With a paid plan'
     }
   }
 })

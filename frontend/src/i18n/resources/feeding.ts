@@ -27,7 +27,7 @@ export const feeding = defineTranslations({
     noReminders: 'The schedule repeats every day and sends no reminders.',
     empty: {
       title: 'No feeding schedule yet',
-      message: 'Everyone at home will see here what {{name}} eats, how much and when.'
+      message: 'Here everyone at home can see what {{name}} eats, how much and when.'
     },
     fields: {
       time: 'Time',
@@ -37,7 +37,7 @@ export const feeding = defineTranslations({
       amountPlaceholder: '1 cup, 80 g…'
     },
     errors: {
-      timeRequired: 'Choose a time.',
+      timeRequired: 'Pick a time.',
       repeated: 'That food is already at that time.'
     }
   }

@@ -5,8 +5,8 @@ export const home = defineTranslations({
     empty: {
       title: 'Aquí empieza su historia',
       ownerMessage:
-        'Lleva sus vacunas, medicinas y controles en un solo lugar, con toda la familia.',
-      memberMessage: 'Cuando quien administra el hogar agregue una mascota, la verás aquí.',
+        'Lleva sus vacunas, medicamentos y controles en un solo lugar, con toda la familia.',
+      memberMessage: 'Cuando un propietario del hogar agregue una mascota, la verás aquí.',
       action: 'Agrega tu primera mascota'
     },
     status: {

@@ -44,9 +44,6 @@ export const household = defineTranslations({
     },
     menu: {
       title: 'Este hogar',
-      clinics: 'Clínicas',
-      emergencyClinic: 'Para urgencias: {{name}}',
-      noEmergencyClinic: 'Sin clínica de urgencias',
       plan: 'Plan'
     },
     settings: {
@@ -143,9 +140,6 @@ export const household = defineTranslations({
     },
     menu: {
       title: 'This household',
-      clinics: 'Clinics',
-      emergencyClinic: 'For emergencies: {{name}}',
-      noEmergencyClinic: 'No emergency clinic',
       plan: 'Plan'
     },
     settings: {

@@ -37,7 +37,7 @@ export const householdInvites = defineTranslations({
     },
     join: {
       title: 'Unirme a un hogar',
-      scan: 'Escanear el código QR',
+      scan: 'Escanear el QR',
       scanDescription: 'Si estás con quien te invita.',
       link: 'Enlace de la invitación',
       linkPlaceholder: 'Pega el enlace o el mensaje completo',
@@ -52,11 +52,10 @@ export const householdInvites = defineTranslations({
       hint: 'Apunta al código QR en el celular de quien te invita.',
       notAnInvite: 'Ese código no es una invitación de AlPelo. Prueba con otro.',
       deniedTitle: 'Necesitamos la cámara',
-      deniedMessage: 'Permítela para leer el código QR, o vuelve y pega el enlace.',
-      allow: 'Permitir la cámara'
+      deniedMessage: 'Permítela para leer el código QR, o vuelve y pega el enlace.'
     },
     accept: {
-      signInFirst: 'Inicia sesión para aceptar tu invitación.',
+      signInFirst: 'Entra o crea tu cuenta para aceptar tu invitación.',
       invitedBy: '{{name}} te invitó a cuidar a sus mascotas.',
       visibleName: 'El hogar te verá como {{name}}. Tu correo no se comparte.',
       join: 'Unirme',
@@ -122,8 +121,7 @@ export const householdInvites = defineTranslations({
       hint: 'Point at the QR code on the phone of the person inviting you.',
       notAnInvite: 'That code is not an AlPelo invitation. Try another one.',
       deniedTitle: 'We need the camera',
-      deniedMessage: 'Allow it to read the QR code, or go back and paste the link.',
-      allow: 'Allow the camera'
+      deniedMessage: 'Allow it to read the QR code, or go back and paste the link.'
     },
     accept: {
       signInFirst: 'Sign in to accept your invitation.',

@@ -39,7 +39,7 @@ export const pets = defineTranslations({
       conditions: 'Condiciones graves',
       conditionsPlaceholder: 'Ej.: epilepsia',
       healthNote: 'Aparecen en rojo al inicio de su historia.',
-      neutered: 'Tiene esterilización',
+      neutered: 'Mascota esterilizada',
       identification: 'Identificación',
       breed: 'Raza',
       color: 'Color',
@@ -61,9 +61,8 @@ export const pets = defineTranslations({
       unreadable: 'No pudimos leer esa imagen. Prueba con otra.',
       deniedTitle: 'Falta un permiso',
       denied: {
-        camera: 'Para tomar la foto, permite que AlPelo use la cámara en los ajustes del teléfono.',
-        gallery:
-          'Para elegir la foto, permite que AlPelo vea tus fotos en los ajustes del teléfono.'
+        camera: 'Para tomar la foto, permite que AlPelo use la cámara en los ajustes del celular.',
+        gallery: 'Para elegir la foto, permite que AlPelo vea tus fotos en los ajustes del celular.'
       }
     },
     archive: {
@@ -72,13 +71,13 @@ export const pets = defineTranslations({
       title: '¿Archivar a {{name}}?',
       message:
         'Su historia, sus fotos y sus sellos se quedan contigo. Nadie del hogar recibirá más recordatorios suyos, ni de dosis. Puedes cambiarlo cuando quieras.',
-      done: 'La historia de {{name}} queda guardada.',
+      done: 'La historia de {{name}} queda guardada',
       saveFirst: 'Guarda antes de archivar'
     },
     reactivate: {
       action: 'Volver a activar',
       description: 'Vuelven sus recordatorios y podrás registrar.',
-      done: '{{name}} vuelve a estar en casa.',
+      done: '{{name}} vuelve a estar en casa',
       title: 'La historia de {{name}} es de solo lectura',
       message: 'Para cambiar sus datos, primero hay que activarla.'
     },
@@ -88,7 +87,7 @@ export const pets = defineTranslations({
       title: '¿Eliminar a {{name}}?',
       message:
         'Se borra toda su historia para todo el hogar. Si quieres conservarla, elige «Archivar».',
-      done: 'Eliminaste a {{name}}.',
+      done: 'Eliminaste a {{name}}',
       inactiveMessage: 'Se borra toda su historia para todo el hogar, con sus fotos y sus sellos.'
     }
   },
@@ -133,7 +132,7 @@ export const pets = defineTranslations({
       neutered: 'Neutered or spayed',
       identification: 'Identification',
       breed: 'Breed',
-      color: 'Colour',
+      color: 'Color',
       microchip: 'Microchip number',
       identificationNote: 'Travel paperwork asks for these.'
     },
@@ -162,15 +161,15 @@ export const pets = defineTranslations({
       title: 'Archive {{name}}?',
       message:
         'Their record, photos and stamps stay with you. Nobody in the household will get their reminders any more, doses included. You can change this at any time.',
-      done: '{{name}}’s record is kept safe.',
+      done: '{{name}}’s record is kept safe',
       saveFirst: 'Save before archiving'
     },
     reactivate: {
       action: 'Make active again',
       description: 'Reminders resume and you can log records.',
-      done: '{{name}} is active again.',
+      done: '{{name}} is active again',
       title: '{{name}}’s record is read-only',
-      message: 'To change their details, make it active first.'
+      message: 'To change their details, make them active again.'
     },
     delete: {
       action: 'Delete pet',
@@ -178,7 +177,7 @@ export const pets = defineTranslations({
       title: 'Delete {{name}}?',
       message:
         'The whole record is erased for everyone in the household. To keep it, choose “Archive”.',
-      done: '{{name}} was deleted.',
+      done: 'You deleted {{name}}',
       inactiveMessage:
         'The whole record is erased for everyone in the household, with its photos and stamps.'
     }

@@ -3,7 +3,7 @@ import { defineTranslations } from '../define_translations'
 export const plans = defineTranslations({
   es: {
     title: 'Plan',
-    ownersOnly: 'Solo quien administra el hogar puede cambiar el plan. Pídeselo a {{name}}.',
+    ownersOnly: 'Solo un propietario del hogar puede cambiar el plan. Pídeselo a {{name}}.',
     stores: {
       apple: 'App Store',
       google: 'Google Play'
@@ -59,7 +59,7 @@ export const plans = defineTranslations({
         'Se cobran {{price}} a tu cuenta de la tienda. La suscripción se renueva automáticamente, salvo que la canceles allí al menos 24 horas antes del fin del periodo. Cubre a todas las personas de {{household}}.',
       offline: 'Conéctate a internet para ver los precios y cambiar el plan.',
       unavailable:
-        'La tienda no nos entregó los precios. Revisa que tengas la sesión iniciada en ella.'
+        'No pudimos cargar los precios de la tienda. Revisa que tengas la sesión iniciada en ella.'
     },
     change: {
       heading: 'Cambia de plan',
@@ -77,9 +77,10 @@ export const plans = defineTranslations({
       cancelled: 'Cancelaste la compra. No se cobró nada.',
       store_unavailable: 'No pudimos comunicarnos con la tienda. Inténtalo de nuevo en un momento.',
       product_unavailable: 'La tienda no ofrece este plan en este momento.',
-      already_owned: 'Tu cuenta de la tienda ya tiene este plan. Usa Restaurar compras, más abajo.',
+      already_owned:
+        'Tu cuenta de la tienda ya tiene este plan. Usa «Restaurar compras», más abajo.',
       other_household:
-        'Tu cuenta de la tienda ya tiene una suscripción comprada para otro hogar. Cámbiala en Administrar suscripción, o paga este hogar con otra cuenta.',
+        'Tu cuenta de la tienda ya tiene una suscripción comprada para otro hogar. Cámbiala en «Administrar suscripción», o paga este hogar con otra cuenta.',
       unknown: 'La tienda no completó la compra. Revisa tu medio de pago e inténtalo de nuevo.'
     },
     restore: {
@@ -103,7 +104,7 @@ export const plans = defineTranslations({
       note: 'Cada plan cubre un hogar. Bajar de plan nunca borra registros, documentos ni fotos.',
       yes: 'incluido',
       no: 'no incluido',
-      perPet: '{{count}} por mascota',
+      perPet: '{{count}}\npor mascota',
       basics: {
         history: 'Historia, recordatorios y sellos',
         offline: 'Lectura sin conexión'
@@ -140,8 +141,8 @@ export const plans = defineTranslations({
       readOnly: 'Solo lectura',
       treated: 'en tratamiento',
       count: '{{used}} de {{limit}} elegidas',
-      excess_one: 'Quita {{count}} mascota para continuar.',
-      excess_other: 'Quita {{count}} mascotas para continuar.',
+      excess_one: 'Desmarca {{count}} mascota para continuar.',
+      excess_other: 'Desmarca {{count}} mascotas para continuar.',
       offline: 'Necesitas conexión para guardar.',
       save: 'Guardar elección',
       saved: 'Guardamos tu elección.',
@@ -218,7 +219,7 @@ export const plans = defineTranslations({
       yearly: 'yearly'
     },
     taglines: {
-      free: 'Full history and reminders, with no cost and no ads.',
+      free: 'Full history and reminders, at no cost and with no ads.',
       standard: 'Expense totals, the record as a PDF and each pet’s book.',
       premium: 'Everything in Standard, with the yearly report and every theme.'
     },
@@ -234,7 +235,7 @@ export const plans = defineTranslations({
       grace: {
         title: 'The renewal could not be charged',
         message:
-          'The plan stays active for some days. To keep it, update the payment method in {{store}}.'
+          'The plan stays active for a few days. To keep it, update the payment method in {{store}}.'
       },
       suspended: {
         title: 'The subscription is on hold',
@@ -260,7 +261,7 @@ export const plans = defineTranslations({
       terms:
         'Your store account is charged {{price}}. The subscription renews automatically unless you cancel it there at least 24 hours before the period ends. It covers everyone in {{household}}.',
       offline: 'Connect to the internet to see prices and change the plan.',
-      unavailable: 'The store did not give us its prices. Check that you are signed in to it.'
+      unavailable: 'We could not load the store’s prices. Check that you are signed in to it.'
     },
     change: {
       heading: 'Change your plan',
@@ -277,9 +278,9 @@ export const plans = defineTranslations({
       cancelled: 'You cancelled the purchase. Nothing was charged.',
       store_unavailable: 'We could not reach the store. Try again in a moment.',
       product_unavailable: 'The store does not offer this plan right now.',
-      already_owned: 'Your store account already has this plan. Use Restore purchases, below.',
+      already_owned: 'Your store account already has this plan. Use “Restore purchases”, below.',
       other_household:
-        'Your store account already has a subscription bought for another household. Change it in Manage subscription, or pay for this household with another account.',
+        'Your store account already has a subscription bought for another household. Change it in “Manage subscription”, or pay for this household with another account.',
       unknown: 'The store did not complete the purchase. Check your payment method and try again.'
     },
     restore: {
@@ -303,7 +304,7 @@ export const plans = defineTranslations({
       note: 'A plan covers one household. Downgrading never deletes records, documents or photos.',
       yes: 'included',
       no: 'not included',
-      perPet: '{{count}} per pet',
+      perPet: '{{count}}\nper pet',
       basics: {
         history: 'History, reminders and stamps',
         offline: 'Offline reading'
@@ -340,8 +341,8 @@ export const plans = defineTranslations({
       readOnly: 'Read-only',
       treated: 'under treatment',
       count: '{{used}} of {{limit}} chosen',
-      excess_one: 'Remove {{count}} pet to continue.',
-      excess_other: 'Remove {{count}} pets to continue.',
+      excess_one: 'Deselect {{count}} pet to continue.',
+      excess_other: 'Deselect {{count}} pets to continue.',
       offline: 'You need a connection to save.',
       save: 'Save choice',
       saved: 'Your choice was saved.',
@@ -359,9 +360,9 @@ export const plans = defineTranslations({
     treatmentWarning: {
       title: 'Treatment without reminders',
       message_one:
-        '{{names}} is still under treatment but does not fit in the plan: AlPelo no longer reminds you of the doses or records them.',
+        '{{names}} is still under treatment but the plan has no room for them: AlPelo no longer reminds you of the doses or records them.',
       message_other:
-        '{{names}} are still under treatment but do not fit in the plan: AlPelo no longer reminds you of the doses or records them.'
+        '{{names}} are still under treatment but the plan has no room for them: AlPelo no longer reminds you of the doses or records them.'
     },
     upgrade: {
       title: 'Upgrade your plan',

@@ -238,7 +238,7 @@ export const records = defineTranslations({
       },
       checkup: 'Check-up',
       today: 'Due today',
-      reminderNotice: 'We remind you that day at 9:00\u00a0AM.',
+      reminderNotice: 'We will remind you that day at 9:00\u00a0AM.',
       overdueOn: 'Overdue since {{date}}',
       overdueSince: 'Was due {{when}}',
       nextOn: 'Due {{date}}',

@@ -24,11 +24,11 @@ export const reminders = defineTranslations({
       body: 'Abre AlPelo para verlo y seguir recibiendo los siguientes.'
     },
     denied: {
-      title: 'Las notificaciones están apagadas',
+      title: 'Notificaciones desactivadas',
       message: 'Actívalas para que te avisemos de vacunas y dosis.'
     },
     inexact: {
-      title: 'Los avisos pueden llegar tarde',
+      title: 'Los recordatorios pueden llegar tarde',
       message: 'Permite «Alarmas y recordatorios» para recibirlos a la hora exacta.',
       action: 'Permitir'
     },

@@ -20,7 +20,7 @@ export const reports = defineTranslations({
       section: 'Para imprimir o guardar',
       title: 'Historia en PDF',
       subtitle: 'Para viajes, guarderías o un cambio de clínica',
-      locked: 'Disponible en los planes de pago',
+      locked: 'Con un plan de pago',
       chooseScope: '¿Qué incluye el PDF?'
     },
     yearly: {
@@ -43,7 +43,8 @@ export const reports = defineTranslations({
         rendering: 'Armando las páginas',
         downloading: 'Descargando'
       },
-      failed: 'No se pudo crear el PDF. Tus registros están a salvo; inténtalo de nuevo.'
+      failedTitle: 'No pudimos crear el PDF',
+      failed: 'Tus registros siguen guardados. Inténtalo de nuevo.'
     },
     preview: {
       share: 'Guardar o compartir',
@@ -70,13 +71,13 @@ export const reports = defineTranslations({
       section: 'To print or keep',
       title: 'Record as a PDF',
       subtitle: 'For travel, boarding or a change of clinic',
-      locked: 'Available on paid plans',
+      locked: 'With a paid plan',
       chooseScope: 'What goes in the PDF?'
     },
     yearly: {
       title: 'Yearly report',
       heading: 'Their year on one page',
-      message: "Each pet's vaccines, visits, treatments, weight, expenses and stamps, as a PDF.",
+      message: 'Each pet’s vaccines, visits, treatments, weight, expenses and stamps, as a PDF.',
       locked: 'It comes with the {{plan}} plan.',
       year: 'Year',
       choosePet: 'Choose a pet',
@@ -85,20 +86,21 @@ export const reports = defineTranslations({
       emptyMessage: 'Once the household has one, you can create its report for each year here.'
     },
     progress: {
-      title: "Creating {{name}}'s PDF",
+      title: 'Creating {{name}}’s PDF',
       message: 'It usually takes a few seconds. Keep this screen open.',
       steps: {
         queued: 'Gathering the records',
-        delayed: "It's taking longer than usual. We're still trying.",
+        delayed: 'It is taking longer than usual. We are still trying.',
         rendering: 'Laying out the pages',
         downloading: 'Downloading'
       },
-      failed: "The PDF couldn't be created. Your records are safe; try again."
+      failedTitle: 'We could not create the PDF',
+      failed: 'Your records are safe. Try again.'
     },
     preview: {
       share: 'Save or share',
       ready: 'Your PDF is ready',
-      failed: "We couldn't show it here, but you can save it or open it in another app."
+      failed: 'We could not show it here, but you can save it or open it in another app.'
     }
   }
 })

@@ -9,8 +9,8 @@ export const settings = defineTranslations({
     },
     version: 'AlPelo · Versión {{version}}',
     plan: 'Plan',
-    pendingEdits_one: '{{count}} cambio sin sincronizar',
-    pendingEdits_other: '{{count}} cambios sin sincronizar',
+    pendingEdits_one: '{{count}} cambio por sincronizar',
+    pendingEdits_other: '{{count}} cambios por sincronizar',
     displayName: {
       title: 'Cambiar nombre',
       edit: '{{name}}, {{email}}. Cambiar nombre'
@@ -25,7 +25,7 @@ export const settings = defineTranslations({
     weeklySummary: {
       title: 'Resumen de los lunes',
       subtitle: 'Un correo con lo de la semana',
-      locked: 'Con un plan pago'
+      locked: 'Con un plan de pago'
     },
     yearlyReport: {
       title: 'Informe anual',
@@ -36,7 +36,7 @@ export const settings = defineTranslations({
       title: 'Aviso médico',
       heading: 'AlPelo no reemplaza al veterinario',
       message:
-        'La app no diagnostica, no formula ni calcula dosis. Las fechas sugeridas son un punto de partida: confírmalas con tu veterinario. El historial no reemplaza un certificado firmado por un veterinario.'
+        'La app no diagnostica, no formula ni calcula dosis. Las fechas sugeridas son un punto de partida: confírmalas con tu veterinario. La historia no reemplaza un certificado firmado por un veterinario.'
     },
     signOut: {
       title: 'Cerrar sesión',
@@ -44,8 +44,8 @@ export const settings = defineTranslations({
       confirmMessage:
         'Este celular dejará de darte recordatorios. Tus registros siguen guardados en tu cuenta.',
       confirm: 'Sí, cerrar sesión',
-      pendingTitle_one: 'Tienes {{count}} cambio sin sincronizar',
-      pendingTitle_other: 'Tienes {{count}} cambios sin sincronizar',
+      pendingTitle_one: 'Tienes {{count}} cambio por sincronizar',
+      pendingTitle_other: 'Tienes {{count}} cambios por sincronizar',
       pendingMessage:
         'Lo que no se ha sincronizado solo está en este celular y se perderá si cierras sesión.',
       discardAndSignOut: 'Descartar y salir'
@@ -60,7 +60,7 @@ export const settings = defineTranslations({
       enabled: 'Tus recordatorios están activos',
       disabled: 'Cuándo te avisamos',
       schedule:
-        'Vacunas, desparasitación y controles, a las 9:00 a. m. del día que tocan. Las dosis, a su hora.',
+        'Vacunas, desparasitación y controles, a las 9:00\u00a0a.\u00a0m. del día que tocan. Las dosis, a su hora.',
       enable: 'Activar notificaciones',
       test: {
         send: 'Enviar una de prueba',
@@ -68,20 +68,20 @@ export const settings = defineTranslations({
         title: '¡Al pelo!',
         body: 'Así te llegarán los recordatorios de tus mascotas.'
       },
-      extra: 'Avisos adicionales',
+      extra: 'Recordatorios adicionales',
       remindsInAdvance: {
         title: '7 días antes',
         subtitle: 'Para pedir la cita con tiempo'
       },
       remindsWhileOverdue: {
-        title: 'Cada semana si se venció',
+        title: 'Cada semana, si está vencido',
         subtitle: 'Hasta que lo registres'
       },
       remindsAfterUngivenDose: {
         title: '30 minutos después',
         subtitle: 'Si nadie ha marcado la dosis'
       },
-      note: 'Estos avisos son solo para este celular. Cada miembro del hogar elige los suyos.'
+      note: 'Estos recordatorios son solo para este celular. Cada persona del hogar elige los suyos.'
     },
     feedback: {
       title: 'Enviar comentarios',
@@ -147,7 +147,7 @@ export const settings = defineTranslations({
       blockedTitle_one: 'Primero, tu hogar',
       blockedTitle_other: 'Primero, tus hogares',
       blockedMessage:
-        'Para eliminar tu cuenta, transfiere a otro miembro o elimina cada hogar que está a tu nombre.',
+        'Para eliminar tu cuenta, transfiere o elimina cada hogar del que eres titular.',
       transferOrDelete: 'Transferir o eliminar',
       erased: {
         title: 'Borramos tus datos personales',
@@ -233,7 +233,7 @@ export const settings = defineTranslations({
       enabled: 'Your reminders are on',
       disabled: 'When we remind you',
       schedule:
-        'Vaccines, deworming and check-ups at 9:00 AM on the due day. Doses at their own time.',
+        'Vaccines, deworming and check-ups at 9:00\u00a0AM on the due day. Doses at their own time.',
       enable: 'Turn on notifications',
       test: {
         send: 'Send a test',
@@ -254,7 +254,7 @@ export const settings = defineTranslations({
         title: '30 minutes later',
         subtitle: 'If nobody has marked the dose'
       },
-      note: 'These reminders are for this phone only. Each member of the household chooses their own.'
+      note: 'These reminders are for this phone only. Everyone in the household chooses their own.'
     },
     feedback: {
       title: 'Send feedback',
@@ -319,7 +319,7 @@ export const settings = defineTranslations({
       blockedTitle_one: 'First, your household',
       blockedTitle_other: 'First, your households',
       blockedMessage:
-        'To delete your account, transfer each household you own to another member, or delete it.',
+        'To delete your account, transfer or delete each household of which you are the primary owner.',
       transferOrDelete: 'Transfer or delete',
       erased: {
         title: 'We erase your personal data',
@@ -342,7 +342,7 @@ export const settings = defineTranslations({
       submit: 'Delete my account',
       confirmTitle: 'Delete your account?',
       confirmMessage: 'You are about to delete the account of {{email}}. This cannot be undone.',
-      confirm: 'Delete forever',
+      confirm: 'Delete for good',
       failed: 'We could not delete your account'
     }
   }

@@ -2,7 +2,7 @@ import { defineTranslations } from '../define_translations'
 
 export const sync = defineTranslations({
   es: {
-    offline: 'Sin conexión: ves lo guardado en tu celular',
+    offline: 'Sin conexión · datos guardados',
     review: 'Revisar',
     failed: 'No pudimos sincronizar',
     badge: {
@@ -24,7 +24,7 @@ export const sync = defineTranslations({
       progress_other: '{{count}} registros descargados'
     },
     outbox: {
-      title: 'Cambios por enviar',
+      title: 'Cambios sin enviar',
       emptyTitle: 'Todo está sincronizado',
       emptyMessage: 'Tu hogar ya ve todos tus cambios.',
       operations: {
@@ -48,11 +48,12 @@ export const sync = defineTranslations({
       needsConnection: 'Necesitas conexión para esto. Revisa tu internet e inténtalo de nuevo.',
       serverUnavailable: 'El servidor no está disponible. Inténtalo en un momento.',
       storageFull: 'Tu celular no tiene espacio. Libera un poco e inténtalo de nuevo.',
-      crash: 'Algo falló, pero tus registros siguen guardados.'
+      crashTitle: 'Algo falló',
+      crash: 'Tus registros siguen guardados. Inténtalo de nuevo.'
     }
   },
   en: {
-    offline: 'Offline: showing what is on your phone',
+    offline: 'Offline · showing saved data',
     review: 'Review',
     failed: 'We could not sync',
     badge: {
@@ -98,7 +99,8 @@ export const sync = defineTranslations({
       needsConnection: 'This needs a connection. Check your internet and try again.',
       serverUnavailable: 'The server is unavailable. Try again in a moment.',
       storageFull: 'Your phone is out of storage. Free some space and try again.',
-      crash: 'Something went wrong, but your records are safe.'
+      crashTitle: 'Something went wrong',
+      crash: 'Your records are safe. Try again.'
     }
   }
 })

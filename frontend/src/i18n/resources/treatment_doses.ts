@@ -46,7 +46,7 @@ export const treatmentDoses = defineTranslations({
       title: 'Primero toca, luego dale la dosis',
       message:
         'Toca «Dar» antes de darle el medicamento. Así comprobamos que nadie más lo haya hecho. Dáselo cuando veas «Dosis registrada».',
-      confirm: 'Entendido, registrar la dosis'
+      confirm: 'Registrar la dosis'
     },
     alreadyGiven: {
       title: 'Ya la dio {{name}}',

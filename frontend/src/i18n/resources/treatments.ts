@@ -15,7 +15,7 @@ export const treatments = defineTranslations({
       past: 'Anteriores'
     },
     empty: {
-      title: 'Sin tratamientos',
+      title: 'Aún no hay tratamientos',
       message: 'Cuando {{name}} tome un medicamento, aquí todos verán qué dosis ya se dieron.'
     },
     course: {
@@ -112,7 +112,7 @@ export const treatments = defineTranslations({
       futureTime: 'La hora no puede ser futura.',
       reasonRequired: 'Cuéntales a los demás por qué se omite.'
     },
-    disclaimer: 'Copia la fórmula del veterinario. AlPelo no receta ni calcula dosis.'
+    disclaimer: 'Copia la fórmula del veterinario. AlPelo no formula ni calcula dosis.'
   },
   en: {
     routes: {
@@ -124,11 +124,11 @@ export const treatments = defineTranslations({
     ...treatmentDoses.en,
     sections: {
       current: 'Current',
-      past: 'Past'
+      past: 'Earlier'
     },
     empty: {
-      title: 'No treatments',
-      message: 'When {{name}} takes a medicine, everyone will see here which doses were given.'
+      title: 'No treatments yet',
+      message: 'When {{name}} takes a medicine, everyone can see which doses were given.'
     },
     course: {
       running: 'Day {{dayNumber}} of {{dayCount}}',

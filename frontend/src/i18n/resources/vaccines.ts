@@ -66,12 +66,13 @@ export const vaccines = defineTranslations({
     },
     empty: {
       title: 'No vaccines yet',
-      message: 'Log {{name}}’s with the date from the vet and we will remind you.'
+      message: 'Log {{name}}’s vaccines with the date from the vet and we will remind you.'
     },
     noDate: {
       row: 'No reminder: it needs a date',
       title: 'When is the next dose of {{name}}?',
-      message: 'We suggest no date for this vaccine. Enter the vet’s date and we will remind you.',
+      message:
+        'We do not suggest a date for this vaccine. Enter the vet’s date and we will remind you.',
       action: 'Add date'
     },
     next: {

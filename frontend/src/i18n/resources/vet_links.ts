@@ -41,16 +41,16 @@ export const vetLinks = defineTranslations({
       neverOpened: 'Aún sin abrir',
       qrLabel: 'Código QR del enlace',
       qrCaption: 'En la consulta, muestra este código para que lo escaneen con la cámara.',
-      share: 'Enviar enlace',
+      share: 'Compartir enlace',
       message:
         'Te comparto la historia de salud de {{name}}. Se abre sin app, hasta el {{date}}: {{url}}',
       copy: 'Copiar enlace',
       copied: 'Enlace copiado',
       preview: 'Ver como el veterinario',
       note: 'Cualquiera que tenga el enlace puede leer la historia, con lo que registres después, hasta que venza o lo revoques.',
-      otherPhoneTitle: 'Este celular no tiene la dirección',
+      otherPhoneTitle: 'No puedes compartirlo desde este celular',
       otherPhoneMessage:
-        'Por privacidad, solo queda en el celular que creó el enlace, hasta cerrar sesión. El enlace sigue funcionando; para enviarlo desde aquí, crea otro.',
+        'Por privacidad, el enlace solo queda en el celular que lo creó, hasta cerrar sesión. Sigue funcionando; para compartirlo desde aquí, crea otro.',
       endedTitle: 'Este enlace ya no está disponible',
       endedMessage: 'Venció o alguien lo revocó. Puedes crear otro cuando quieras.'
     },
@@ -70,8 +70,8 @@ export const vetLinks = defineTranslations({
       title: 'Active links',
       usage: '{{used}} of {{limit}}',
       emptyTitle: 'Send it to your vet',
-      emptyMessage: "A link shows them {{name}}'s record, with nothing to install and no account.",
-      loadFailed: "We couldn't load the links",
+      emptyMessage: 'A link shows them {{name}}’s record, with nothing to install and no account.',
+      loadFailed: 'We could not load the links',
       offline: 'You need a connection to see, create or revoke them.',
       ownersOnly: 'Only owners create vet links. Ask {{name}} for one.'
     },
@@ -95,28 +95,28 @@ export const vetLinks = defineTranslations({
       confirm: 'Revoke and create'
     },
     link: {
-      title: "{{name}}'s link",
+      title: '{{name}}’s link',
       expiry: 'Expires {{relative}} ({{date}})',
       opened: 'Opened {{relative}}, {{time}}',
       neverOpened: 'Not opened yet',
       qrLabel: 'QR code of the link',
       qrCaption: 'At the clinic, show this code so they can scan it with their camera.',
-      share: 'Send link',
-      message: "Here is {{name}}'s health record. It opens without an app, until {{date}}: {{url}}",
+      share: 'Share link',
+      message: 'Here is {{name}}’s health record. It opens without an app, until {{date}}: {{url}}',
       copy: 'Copy link',
       copied: 'Link copied',
       preview: 'See what the vet sees',
       note: 'Anyone with the link can read the record, including what you log later, until it expires or you revoke it.',
-      otherPhoneTitle: "This phone doesn't have the address",
+      otherPhoneTitle: 'You cannot share it from this phone',
       otherPhoneMessage:
-        'For privacy, only the phone that created the link keeps it, until sign-out. The link still works; to send one from here, create another.',
+        'For privacy, only the phone that created the link keeps it, until sign-out. The link still works; to share one from here, create another.',
       endedTitle: 'This link is no longer available',
       endedMessage: 'It expired or someone revoked it. You can create another at any time.'
     },
     revoke: {
       action: 'Revoke link',
       title: 'Revoke this link?',
-      message: "It stops working at once, for its documents too. This can't be undone.",
+      message: 'It stops working at once, for its documents too. This cannot be undone.',
       confirm: 'Revoke',
       done: 'Link revoked'
     }

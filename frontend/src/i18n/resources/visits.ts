@@ -49,7 +49,7 @@ export const visits = defineTranslations({
       notes: 'Notes',
       notesPlaceholder: 'What the vet found and recommended',
       nextDate: 'Next check-up',
-      nextDateHint: 'If the vet asked you to come back, choose the date and we remind you.'
+      nextDateHint: 'If the vet asked you to come back, choose the date and we will remind you.'
     },
     reasons: {
       general: 'General exam',
@@ -58,13 +58,13 @@ export const visits = defineTranslations({
       tests: 'Lab tests'
     },
     checkup: {
-      question: 'Was this visit an open check-up?',
-      questionHint: 'We stop reminding you of the ones you tick.',
+      question: 'Was this visit a pending check-up?',
+      questionHint: 'We will stop reminding you of the ones you select.',
       choice: 'Check-up of {{date}} ({{reason}})',
       detail: 'This is the date of the next check-up.',
       completed: 'Check-up done',
       wasDue: 'It was planned for {{date}}.',
-      reopen: 'Mark as open'
+      reopen: 'Mark as pending'
     }
   }
 })

@@ -88,7 +88,7 @@ export const weights = defineTranslations({
     firstWeight: 'First weigh-in',
     empty: {
       title: 'No weigh-ins yet',
-      message: 'You will see here how {{name}}’s weight changes over time.'
+      message: 'Here you will see how {{name}}’s weight changes over time.'
     },
     chart: {
       range: 'Chart period',

@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     borderWidth: 1.5
   },
-  large: { minHeight: 52, paddingHorizontal: spacing.xl },
+  large: { minHeight: 52, paddingHorizontal: spacing.lg },
   small: { minHeight: MINIMUM_TOUCH_SIZE, minWidth: 72, paddingHorizontal: 14 },
   label: { flexShrink: 1 }
 })

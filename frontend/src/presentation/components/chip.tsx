@@ -52,11 +52,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
+    gap: spacing.xs,
     minHeight: MINIMUM_TOUCH_SIZE,
     minWidth: MINIMUM_TOUCH_SIZE,
     maxWidth: '100%',
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radius.sheet,
     backgroundColor: colors.neutralTint

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { colors, spacing } from '@/theme/tokens'
 
@@ -7,6 +7,10 @@ import { AppText } from './app_text'
 import { Button } from './button'
 import { Illustration, type IllustrationName } from './illustrations/illustration'
 import type { LabelledAction } from './option'
+
+const MAXIMUM_ILLUSTRATION_WIDTH = 216
+/** Shrinks the illustration on a short phone, so that the title shows without scrolling. */
+const ILLUSTRATION_WIDTH_PER_WINDOW_HEIGHT = 0.25
 
 interface EmptyStateProps {
   illustration: IllustrationName
@@ -21,9 +25,12 @@ export function EmptyState({
   message,
   action
 }: EmptyStateProps): ReactElement {
+  const { height } = useWindowDimensions()
+  const width = Math.min(MAXIMUM_ILLUSTRATION_WIDTH, height * ILLUSTRATION_WIDTH_PER_WINDOW_HEIGHT)
+
   return (
     <View style={styles.state}>
-      <Illustration name={illustration} />
+      <Illustration name={illustration} width={width} />
       <AppText variant="section" role="heading" align="center">
         {title}
       </AppText>
@@ -43,8 +50,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    padding: spacing.lg
+    paddingVertical: spacing.lg,
+    paddingHorizontal: spacing.xs
   },
   message: { maxWidth: 320 },
-  action: { marginTop: spacing.md }
+  action: { minWidth: 180, marginTop: spacing.md, marginHorizontal: -spacing.xs }
 })

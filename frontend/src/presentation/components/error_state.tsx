@@ -5,17 +5,24 @@ import { useTranslation } from 'react-i18next'
 import { EmptyState } from './empty_state'
 
 interface ErrorStateProps {
+  /** Replaces the general title, except while offline. */
+  title?: string
   message: string
   onRetry: () => void
   isOffline?: boolean
 }
 
-export function ErrorState({ message, onRetry, isOffline = false }: ErrorStateProps): ReactElement {
+export function ErrorState({
+  title,
+  message,
+  onRetry,
+  isOffline = false
+}: ErrorStateProps): ReactElement {
   const { t } = useTranslation()
   return (
     <EmptyState
       illustration={isOffline ? 'offline' : 'error'}
-      title={t(isOffline ? 'states.offlineTitle' : 'states.errorTitle')}
+      title={isOffline ? t('states.offlineTitle') : (title ?? t('states.errorTitle'))}
       message={message}
       action={{ label: t('actions.retry'), icon: RotateCw, onPress: onRetry }}
     />

@@ -8,7 +8,10 @@ import { colors, spacing, type ToneName } from '@/theme/tokens'
 import { AppText } from './app_text'
 import { IconTile } from './icon_tile'
 import { Touchable } from './touchable'
-import { useHasLargeText } from './use_scaled_width'
+import { useHasLargeText, useScaledWidth } from './use_scaled_width'
+
+/** Below this scaled width, `value` moves under the title. */
+const MINIMUM_INLINE_WIDTH = 350
 
 export interface MenuRowProps {
   title: string
@@ -42,6 +45,7 @@ export function MenuRow({
   isChecked
 }: MenuRowProps): ReactElement {
   const hasLargeText = useHasLargeText()
+  const isStacked = useScaledWidth() < MINIMUM_INLINE_WIDTH
   const content = (
     <>
       {leading ??
@@ -52,9 +56,10 @@ export function MenuRow({
         <AppText variant="bodyMedium" color={isDestructive ? colors.danger : colors.text}>
           {title}
         </AppText>
+        {!!value && isStacked && <AppText variant="caption">{value}</AppText>}
         {!!subtitle && <AppText variant="caption">{subtitle}</AppText>}
       </View>
-      {!!value && (
+      {!!value && !isStacked && (
         <AppText variant="caption" align="right" style={styles.value}>
           {value}
         </AppText>

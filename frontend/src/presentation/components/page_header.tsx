@@ -13,6 +13,9 @@ import { AppText } from './app_text'
 import { IconButton } from './icon_button'
 import { PageNoticeContext } from './page_notice_context'
 
+/** With more actions than this, a centred title has no room and starts beside the back button. */
+const MAXIMUM_CENTERED_ACTION_COUNT = 2
+
 export interface HeaderAction {
   icon: LucideIcon
   label: string
@@ -41,8 +44,10 @@ export function PageHeader({
   const insets = useSafeAreaInsets()
   const notice = useContext(PageNoticeContext)
   const isRoot = leading === 'none'
+  const isCrowded = actions.length > MAXIMUM_CENTERED_ACTION_COUNT
+  const isCentered = !isRoot && !isCrowded
   // Equal widths on both sides keep the title centred.
-  const sideStyle = !isRoot && { width: MINIMUM_TOUCH_SIZE * Math.max(1, actions.length) }
+  const sideStyle = isCentered && { width: MINIMUM_TOUCH_SIZE * Math.max(1, actions.length) }
 
   return (
     <View>
@@ -65,8 +70,8 @@ export function PageHeader({
                 role="heading"
                 variant={isRoot ? 'title' : 'section'}
                 color={colors.onPrimary}
-                align={isRoot ? 'left' : 'center'}
-                numberOfLines={2}
+                align={isCentered ? 'center' : 'left'}
+                numberOfLines={isCrowded ? 1 : 2}
                 maxFontSizeMultiplier={BAR_MAXIMUM_FONT_SCALE}
               >
                 {title}

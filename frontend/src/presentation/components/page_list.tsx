@@ -18,6 +18,7 @@ interface PageListProps<Item> {
   empty?: ReactElement
   onRefresh?: () => Promise<unknown>
   onEndReached?: () => void
+  onScroll?: (offset: number) => void
 }
 
 /** A virtualized list with a page's padding, for a Page whose `body` is `fixed`. */
@@ -30,7 +31,8 @@ export function PageList<Item>({
   footer,
   empty,
   onRefresh,
-  onEndReached
+  onEndReached,
+  onScroll
 }: PageListProps<Item>): ReactElement {
   const refreshControl = useRefreshControl(onRefresh)
   const paddingBottom = useContext(PageBottomPaddingContext)
@@ -43,9 +45,10 @@ export function PageList<Item>({
       getItemType={getItemType}
       ListHeaderComponent={header ? <View style={styles.block}>{header}</View> : null}
       ListFooterComponent={footer ? <View style={styles.block}>{footer}</View> : null}
-      ListEmptyComponent={empty}
+      ListEmptyComponent={empty ? <View style={styles.empty}>{empty}</View> : null}
       refreshControl={refreshControl}
       onEndReached={onEndReached}
+      onScroll={onScroll && ((event) => onScroll(event.nativeEvent.contentOffset.y))}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       // The default anchors the first visible row, which hides a record inserted above it.
@@ -57,5 +60,6 @@ export function PageList<Item>({
 
 const styles = StyleSheet.create({
   item: { paddingHorizontal: spacing.lg, paddingBottom: 10 },
+  empty: { paddingHorizontal: spacing.lg },
   block: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md }
 })

@@ -9,7 +9,7 @@ import { colors, radius, shadows, spacing, tones, type ToneName } from '@/theme/
 import { AppText } from './app_text'
 import { IconTile } from './icon_tile'
 import { Touchable } from './touchable'
-import { useScaledWidth } from './use_scaled_width'
+import { useHasLargeText, useScaledWidth } from './use_scaled_width'
 
 /** Below this scaled width, `trailing` moves under the text. */
 const MINIMUM_INLINE_WIDTH = 330
@@ -26,6 +26,8 @@ interface RecordRowProps {
   badge?: ReactNode
   /** A control outside the row's own touch area. It replaces the chevron. */
   trailing?: ReactNode
+  /** On a narrow screen, keeps a one-word `trailing` beside the text by leaving out the icon. */
+  hasShortTrailing?: boolean
   /** A small status mark. It replaces the chevron and stays beside the text at any width. */
   indicator?: ReactNode
   onPress?: () => void
@@ -42,17 +44,22 @@ export function RecordRow({
   status,
   badge,
   trailing,
+  hasShortTrailing = false,
   indicator,
   onPress,
   variant = 'default',
   testID
 }: RecordRowProps): ReactElement {
-  const isStacked = useScaledWidth() < MINIMUM_INLINE_WIDTH
+  const isNarrow = useScaledWidth() < MINIMUM_INLINE_WIDTH
+  const hasLargeText = useHasLargeText()
+  const isStacked = hasShortTrailing ? hasLargeText : isNarrow
+  const tileIcon = hasShortTrailing && isNarrow ? undefined : icon
   const textColor = variant === 'overdue' ? colors.danger : colors.text
 
   const content = (
     <>
-      {leading ?? (icon && <IconTile icon={icon} tone={variant === 'muted' ? 'neutral' : tone} />)}
+      {leading ??
+        (tileIcon && <IconTile icon={tileIcon} tone={variant === 'muted' ? 'neutral' : tone} />)}
       <View style={styles.texts}>
         <AppText variant="bodyMedium" color={textColor}>
           {title}

@@ -69,7 +69,7 @@ export function getInitialValues(
 }
 
 /** Returns the selected groups. A typed name that is a group's synonym selects that group. */
-export function listSelectedGroups(
+function listSelectedGroups(
   { catalog, pet }: VaccineFormContext,
   values: VaccineFormValues
 ): { groups: VaccineGroup[]; hasFreeText: boolean } {

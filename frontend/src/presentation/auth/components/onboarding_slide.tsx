@@ -8,7 +8,7 @@ import { AppText } from '../../components/app_text'
 import { Illustration } from '../../components/illustrations/illustration'
 import { RECORD_ICONS } from '../../components/record_icons'
 import { RecordRow } from '../../components/record_row'
-import { useHasTallViewport } from '../use_has_tall_viewport'
+import { useHasTallViewport } from '../../components/use_has_tall_viewport'
 
 export const SLIDE_NAMES = ['record', 'reminders', 'family'] as const
 

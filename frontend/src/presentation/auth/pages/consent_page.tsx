@@ -20,7 +20,7 @@ import { describeError } from '../../errors/describe_error'
 import { useAction } from '../../errors/use_action'
 import { LegalLinks } from '../components/legal_links'
 import { PageIntro } from '../../components/page_intro'
-import { useHasTallViewport } from '../use_has_tall_viewport'
+import { useHasTallViewport } from '../../components/use_has_tall_viewport'
 
 const CONSENT_SCHEMA = object({
   displayName: createNameRule(),

@@ -17,7 +17,7 @@ import { BrandHeader } from '../components/brand_header'
 import { LegalLinks } from '../components/legal_links'
 import { PageIntro } from '../../components/page_intro'
 import { ProviderButton } from '../components/provider_button'
-import { useHasTallViewport } from '../use_has_tall_viewport'
+import { useHasTallViewport } from '../../components/use_has_tall_viewport'
 import { useSignIn } from '../use_sign_in'
 
 export function SignInPage(): ReactElement {

@@ -10,11 +10,13 @@ import { bookThemes } from '@/theme/book_themes'
 import { radius, spacing } from '@/theme/tokens'
 
 import { AppText } from '../../components/app_text'
+import { useHasTallViewport } from '../../components/use_has_tall_viewport'
 import { usePetLabels } from '../../records/use_pet_labels'
 import { BookLeaf } from './book_leaf'
 import { DecoratedPortrait } from './decorated_portrait'
 
 const PORTRAIT_HEIGHT_FRACTION = 0.24
+const COMPACT_PORTRAIT_SIZE = 84
 
 interface StoryLeafProps {
   pet: Pet
@@ -25,6 +27,7 @@ export function StoryLeaf({ pet, appearance }: StoryLeafProps): ReactNode {
   const { t } = useTranslation('book')
   const { formatDate, formatList } = useFormatters()
   const { height } = useWindowDimensions()
+  const isTall = useHasTallViewport()
   const { household } = useHousehold()
   const { species, age } = usePetLabels(pet)
   const members = [...useMembers()].sort((first, second) =>
@@ -60,10 +63,15 @@ export function StoryLeaf({ pet, appearance }: StoryLeafProps): ReactNode {
         <DecoratedPortrait
           pet={pet}
           decoration={appearance.decoration}
-          size={height * PORTRAIT_HEIGHT_FRACTION}
+          size={isTall ? height * PORTRAIT_HEIGHT_FRACTION : COMPACT_PORTRAIT_SIZE}
         />
         {sentences.map((sentence) => (
-          <AppText key={sentence} variant="input" color={theme.ink} align="center">
+          <AppText
+            key={sentence}
+            variant={isTall ? 'input' : 'caption'}
+            color={theme.ink}
+            align="center"
+          >
             {sentence}
           </AppText>
         ))}

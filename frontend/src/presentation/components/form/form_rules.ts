@@ -16,7 +16,7 @@ const NOT_IN_FUTURE_TEST: TestConfig<string | null | undefined> = {
   test: (date) => !date || date <= toCalendarDate(new Date())
 }
 
-export function createTextRule(maximumLength: number): StringSchema {
+function createTextRule(maximumLength: number): StringSchema {
   return string()
     .trim()
     .max(maximumLength, () =>

@@ -33,6 +33,7 @@ export function SuggestionChips({
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
       contentContainerStyle={styles.chips}
     >
       {matches.map((text) => (
@@ -43,5 +44,7 @@ export function SuggestionChips({
 }
 
 const styles = StyleSheet.create({
-  chips: { gap: spacing.sm, paddingTop: 2 }
+  // The row extends over the form card's padding, so that it is cut at the card's edge.
+  scrollView: { marginHorizontal: -spacing.lg },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: 2 }
 })

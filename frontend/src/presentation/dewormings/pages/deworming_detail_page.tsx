@@ -3,13 +3,10 @@ import { useTranslation } from 'react-i18next'
 
 import { listCurrentDewormings, type DueItem } from '@/domain/due_items'
 import { useFormatters } from '@/i18n/use_formatters'
-import { useCanRecord } from '@/sync/hooks/use_household'
 
 import { Banner } from '../../components/banner'
 import { Note } from '../../components/note'
-import { DueSection } from '../../records/components/due_section'
 import { RecordDetail } from '../../records/components/record_detail'
-import { RenewButton } from '../../records/components/renew_button'
 import type { RecordDetailProps } from '../../records/record_views'
 import { useEditRecord } from '../../records/use_edit_record'
 import { followsSuggestion } from '../deworming_form_model'
@@ -22,7 +19,6 @@ export function DewormingDetailPage({
   const { t } = useTranslation('dewormings')
   const { formatDate } = useFormatters()
   const openForm = useEditRecord('dewormings', pet, record)
-  const canRecord = useCanRecord(pet)
   const isCurrent = listCurrentDewormings(records).includes(record)
   const item: DueItem | null =
     isCurrent && record.next_on ? { recordType: 'dewormings', record, dueOn: record.next_on } : null
@@ -38,15 +34,13 @@ export function DewormingDetailPage({
         { label: t('fields.date'), value: formatDate(record.given_on, 'long') },
         { label: t('fields.batch'), value: record.batch }
       ]}
-      footer={item && canRecord && <RenewButton item={item} size="large" />}
+      due={
+        item && {
+          item,
+          message: t(followsSuggestion(pet, record) ? 'next.suggested' : 'next.chosen')
+        }
+      }
     >
-      {item && (
-        <DueSection
-          pet={pet}
-          item={item}
-          message={t(followsSuggestion(pet, record) ? 'next.suggested' : 'next.chosen')}
-        />
-      )}
       {isCurrent && !item && (
         <Banner
           tone="warning"

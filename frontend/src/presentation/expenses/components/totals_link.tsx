@@ -10,18 +10,14 @@ import { MenuGroup } from '../../components/menu_group'
 import { MenuRow } from '../../components/menu_row'
 import { useAppNavigation } from '../../navigation/use_app_navigation'
 
-interface TotalsLinkProps {
-  heading?: string
-}
-
 /** The link to the household's totals, marked as locked on a plan without them. */
-export function TotalsLink({ heading }: TotalsLinkProps): ReactNode {
+export function TotalsLink(): ReactNode {
   const { t } = useTranslation('expenses')
   const navigation = useAppNavigation()
   const hasTotals = usePlan().features.includes('expense_totals')
 
   return (
-    <MenuGroup title={heading}>
+    <MenuGroup>
       <MenuRow
         icon={ChartColumn}
         tone="expense"

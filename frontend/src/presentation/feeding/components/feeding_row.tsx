@@ -31,7 +31,7 @@ export function FeedingRow({ slot, isNext }: FeedingRowProps): ReactNode {
       record={slot}
       leading={<IconTile icon={getTimeOfDayIcon(slot.time)} tone="feeding" />}
       title={formatTime(slot.time)}
-      lines={[[slot.food, slot.amount].filter(Boolean).join(' · ')]}
+      lines={[slot.food, slot.amount]}
       badge={isNext && <Badge tone="feeding" label={t('next')} />}
     />
   )

@@ -8,6 +8,7 @@ import { colors, spacing } from '@/theme/tokens'
 
 import { IconTile } from '../../components/icon_tile'
 import { Sheet } from '../../components/sheet'
+import { useScaledWidth } from '../../components/use_scaled_width'
 import { useAppNavigation } from '../../navigation/use_app_navigation'
 import { useAddPet } from '../../pets/use_add_pet'
 import { PetPhoto } from '../../records/components/pet_photo'
@@ -15,6 +16,8 @@ import { LOGGED_TYPES, RECORD_KINDS, type LoggedType } from '../../records/recor
 import { SheetChoice } from './sheet_choice'
 
 const AVATAR_SIZE = 56
+/** Below this scaled width, the longest type name does not fit in a third of the sheet. */
+const MINIMUM_THREE_COLUMN_WIDTH = 315
 
 interface AddRecordSheetProps {
   isOpen: boolean
@@ -29,6 +32,7 @@ export function AddRecordSheet({ isOpen, onClose }: AddRecordSheetProps): ReactN
   const pets = useActivePets()
   const addPet = useAddPet()
   const [chosenPetId, setChosenPetId] = useState<string | null>(null)
+  const hasThreeColumns = useScaledWidth() >= MINIMUM_THREE_COLUMN_WIDTH
   const pet = pets.find(({ id }) => id === chosenPetId) ?? pets[0]
   if (!pet) return null
 
@@ -44,7 +48,12 @@ export function AddRecordSheet({ isOpen, onClose }: AddRecordSheetProps): ReactN
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t('add.forPet', { name: pet.name })}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.fullWidth}
+        contentContainerStyle={styles.pets}
+      >
         {pets.map((option) => (
           <SheetChoice
             key={option.id}
@@ -64,13 +73,13 @@ export function AddRecordSheet({ isOpen, onClose }: AddRecordSheetProps): ReactN
           </SheetChoice>
         )}
       </ScrollView>
-      <View style={styles.types}>
+      <View style={[styles.fullWidth, styles.types]}>
         {LOGGED_TYPES.map((recordType) => (
           <SheetChoice
             key={recordType}
             label={t(`records:types.${recordType}.name`)}
             onPress={() => openRecordForm(recordType, pet.id)}
-            style={styles.type}
+            style={hasThreeColumns ? styles.third : styles.half}
           >
             <IconTile {...RECORD_KINDS[recordType]} size={48} />
           </SheetChoice>
@@ -81,6 +90,8 @@ export function AddRecordSheet({ isOpen, onClose }: AddRecordSheetProps): ReactN
 }
 
 const styles = StyleSheet.create({
+  fullWidth: { marginHorizontal: -spacing.lg },
+  pets: { paddingHorizontal: spacing.lg },
   pet: { width: 84 },
   addCircle: {
     width: AVATAR_SIZE,
@@ -99,5 +110,6 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.divider
   },
-  type: { width: '33.3%' }
+  third: { width: '33.3%', borderWidth: 0 },
+  half: { width: '50%', borderWidth: 0 }
 })

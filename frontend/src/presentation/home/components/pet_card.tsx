@@ -18,9 +18,10 @@ const CARD_WIDTH = 164
 interface PetCardProps {
   pet: Pet
   isWide?: boolean
+  minWidth?: number
 }
 
-export function PetCard({ pet, isWide = false }: PetCardProps): ReactNode {
+export function PetCard({ pet, isWide = false, minWidth }: PetCardProps): ReactNode {
   const navigation = useAppNavigation()
   const { fontScale } = useWindowDimensions()
   const { species, age } = usePetLabels(pet)
@@ -31,7 +32,10 @@ export function PetCard({ pet, isWide = false }: PetCardProps): ReactNode {
       testID="pet-card"
       accessibilityLabel={[pet.name, status?.title, status?.detail].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('PetRecord', { petId: pet.id, tab: status?.tab })}
-      style={[styles.card, !isWide && { width: CARD_WIDTH * Math.max(1, fontScale * 0.8) }]}
+      style={[
+        styles.card,
+        !isWide && { minWidth, width: CARD_WIDTH * Math.max(1, fontScale * 0.8) }
+      ]}
     >
       <View style={isWide ? styles.wideIdentity : styles.identity}>
         <PetPhoto pet={pet} size={56} />

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { FlatList, StyleSheet, View } from 'react-native'
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import type { Pet } from '@/domain/records'
 import { colors, radius, spacing } from '@/theme/tokens'
@@ -12,6 +12,9 @@ interface PetCarouselProps {
 
 export function PetCarousel({ pets }: PetCarouselProps): ReactNode {
   const [onlyPet] = pets.length === 1 ? pets : []
+  const { width } = useWindowDimensions()
+  // Two cards fill the page's width. With more, part of the third shows that the row scrolls.
+  const minWidth = pets.length === 2 ? (width - 2 * spacing.lg - spacing.md) / 2 : undefined
   return (
     <View style={styles.carousel}>
       <View style={styles.headerExtension} />
@@ -24,7 +27,7 @@ export function PetCarousel({ pets }: PetCarouselProps): ReactNode {
           horizontal
           data={pets}
           keyExtractor={(pet) => pet.id}
-          renderItem={({ item }) => <PetCard pet={item} />}
+          renderItem={({ item }) => <PetCard pet={item} minWidth={minWidth} />}
           initialNumToRender={3}
           windowSize={3}
           showsHorizontalScrollIndicator={false}

@@ -11,9 +11,9 @@ import { Field } from '../../components/form/field'
 import { FormCard } from '../../components/form/form_card'
 import { useFormField } from '../../components/form/use_form_field'
 import { IconTile } from '../../components/icon_tile'
+import { RadioCard } from '../../components/radio_card'
 import { useToday } from '../../components/use_now'
 import { ROLE_ICONS } from '../role_icons'
-import { RadioCard } from './radio_card'
 
 /** The fields of `MembershipFormValues`. */
 export function MembershipFields(): ReactNode {

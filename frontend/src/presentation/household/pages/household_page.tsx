@@ -1,5 +1,4 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right'
-import Hospital from 'lucide-react-native/icons/hospital'
 import Settings2 from 'lucide-react-native/icons/settings-2'
 import Sparkles from 'lucide-react-native/icons/sparkles'
 import { useState, type ReactNode } from 'react'
@@ -9,8 +8,8 @@ import { useLanguage } from '@/i18n/use_formatters'
 import { useSyncNow } from '@/sync/hooks/use_account'
 import { useHousehold } from '@/sync/hooks/use_household'
 import { usePlan } from '@/sync/hooks/use_plan'
-import { useRecords } from '@/sync/hooks/use_records'
 
+import { ClinicsMenuRow } from '../../clinics/components/clinics_menu_row'
 import { MenuGroup } from '../../components/menu_group'
 import { MenuRow } from '../../components/menu_row'
 import { Page } from '../../components/page'
@@ -28,8 +27,6 @@ export function HouseholdPage(): ReactNode {
   const navigation = useAppNavigation()
   const { household, isOwner } = useHousehold()
   const plan = usePlan()
-  const { rows: clinics } = useRecords('clinics', { householdId: household.id })
-  const emergencyClinic = clinics.find((clinic) => clinic.emergency)
   const syncNow = useSyncNow()
   const { refreshInvites } = useInviteActions()
   const [isSheetOpen, setIsSheetOpen] = useState(false)
@@ -48,17 +45,7 @@ export function HouseholdPage(): ReactNode {
       {isOwner && <PendingInvitesSection />}
       <SectionHeader title={t('menu.title')} />
       <MenuGroup>
-        <MenuRow
-          icon={Hospital}
-          tone="visit"
-          title={t('menu.clinics')}
-          subtitle={
-            emergencyClinic
-              ? t('menu.emergencyClinic', { name: emergencyClinic.name })
-              : t('menu.noEmergencyClinic')
-          }
-          onPress={() => navigation.navigate('Clinics')}
-        />
+        <ClinicsMenuRow />
         <MenuRow
           icon={Sparkles}
           tone="stamp"

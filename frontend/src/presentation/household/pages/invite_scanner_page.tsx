@@ -6,16 +6,16 @@ import { findInviteToken } from '@/domain/invite_link'
 import { useDevice } from '@/platform/device_context'
 import { colors, radius } from '@/theme/tokens'
 
+import { useCameraPermission } from '../../camera/use_camera_permission'
 import { Banner } from '../../components/banner'
 import { EmptyState } from '../../components/empty_state'
 import { playHaptic } from '../../components/haptics'
 import { Page } from '../../components/page'
 import { useAction } from '../../errors/use_action'
 import type { PageProps } from '../../navigation/screen_definition'
-import { useCameraPermission } from '../../camera/use_camera_permission'
 
 export function InviteScannerPage({ navigation }: PageProps<'InviteScanner'>): ReactNode {
-  const { t } = useTranslation(['household', 'common'])
+  const { t } = useTranslation(['household', 'camera', 'common'])
   const { QrScannerView, links } = useDevice()
   const { permission, requestPermission } = useCameraPermission()
   const settings = useAction(() => links.openAppSettings())
@@ -38,7 +38,7 @@ export function InviteScannerPage({ navigation }: PageProps<'InviteScanner'>): R
           action={
             permission === 'denied'
               ? { label: t('common:actions.openSettings'), onPress: settings.run }
-              : { label: t('scanner.allow'), onPress: requestPermission }
+              : { label: t('camera:allow'), onPress: requestPermission }
           }
         />
       </Page>

@@ -1,7 +1,7 @@
 import History from 'lucide-react-native/icons/history'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Share from 'lucide-react-native/icons/share-2'
-import type { ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useHousehold, usePet } from '@/sync/hooks/use_household'
@@ -14,11 +14,15 @@ import { VIEWS_BY_TYPE } from '../../records/views_by_type'
 import { StampsTab } from '../../stamps/components/stamps_tab'
 import { PetRecordHeader } from '../components/pet_record_header'
 
+/** Past this scroll offset the header's name is out of view, so the bar shows it. */
+const NAME_HIDDEN_OFFSET = 48
+
 export function PetRecordPage({ route, navigation }: PageProps<'PetRecord'>): ReactNode {
   const { petId, tab = 'vaccines' } = route.params
   const { t } = useTranslation('records')
   const { isOwner } = useHousehold()
   const pet = usePet(petId)
+  const [isNameHidden, setIsNameHidden] = useState(false)
   if (!pet) return <MissingRecordPage />
 
   const actions = [
@@ -39,17 +43,25 @@ export function PetRecordPage({ route, navigation }: PageProps<'PetRecord'>): Re
     onPress: () => navigation.navigate('PetForm', { petId })
   }
   const Tab = tab === 'stamps' ? StampsTab : VIEWS_BY_TYPE[tab].Tab
-  const header = (
+  const content = (
     <PetRecordHeader
       pet={pet}
       tab={tab}
-      onTabChange={(newTab) => navigation.setParams({ tab: newTab })}
+      onTabChange={(newTab) => {
+        if (newTab !== tab) setIsNameHidden(false)
+        navigation.setParams({ tab: newTab })
+      }}
     />
   )
+  const onScroll = (offset: number): void => setIsNameHidden(offset > NAME_HIDDEN_OFFSET)
 
   return (
-    <Page body="fixed" actions={isOwner ? [...actions, editAction] : actions}>
-      <PetRecordHeaderContext value={header}>
+    <Page
+      title={isNameHidden ? pet.name : undefined}
+      body="fixed"
+      actions={isOwner ? [...actions, editAction] : actions}
+    >
+      <PetRecordHeaderContext value={{ content, onScroll }}>
         <Tab key={petId} pet={pet} />
       </PetRecordHeaderContext>
     </Page>

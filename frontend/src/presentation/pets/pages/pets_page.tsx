@@ -7,9 +7,10 @@ import { useSyncNow } from '@/sync/hooks/use_account'
 import { useActivePets, useHousehold, usePets } from '@/sync/hooks/use_household'
 import { usePlan } from '@/sync/hooks/use_plan'
 
-import { ClinicsSection } from '../../clinics/components/clinics_section'
+import { ClinicsMenuRow } from '../../clinics/components/clinics_menu_row'
 import { EmptyState } from '../../components/empty_state'
 import { Fab } from '../../components/fab'
+import { MenuGroup } from '../../components/menu_group'
 import { Page } from '../../components/page'
 import { PageList } from '../../components/page_list'
 import { SectionHeader } from '../../components/section_header'
@@ -27,7 +28,7 @@ function listSectionItems(section: InactiveSection, pets: Pet[]): (InactiveSecti
 }
 
 export function PetsPage(): ReactElement {
-  const { t } = useTranslation(['pets', 'common', 'expenses'])
+  const { t } = useTranslation(['pets', 'clinics', 'common', 'expenses'])
   const { household, isOwner } = useHousehold()
   const ownerName = useMemberName()(household.owner_id)
   const syncNow = useSyncNow()
@@ -88,8 +89,16 @@ export function PetsPage(): ReactElement {
         }
         footer={
           <>
-            <ClinicsSection />
-            {pets.length > 0 && <TotalsLink heading={t('expenses:totals.heading')} />}
+            <SectionHeader title={t('clinics:summary.heading')} />
+            <MenuGroup>
+              <ClinicsMenuRow />
+            </MenuGroup>
+            {pets.length > 0 && (
+              <>
+                <SectionHeader title={t('expenses:totals.heading')} />
+                <TotalsLink />
+              </>
+            )}
           </>
         }
       />

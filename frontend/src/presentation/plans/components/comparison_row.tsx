@@ -80,7 +80,7 @@ export function ComparisonRow({ label, getValue }: ComparisonRowProps): ReactNod
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   divider: { borderTopWidth: 1, borderTopColor: colors.neutralTint },
-  label: { paddingVertical: spacing.sm, paddingRight: spacing.xs },
+  label: { paddingVertical: spacing.sm, paddingRight: spacing.sm },
   fill: { flex: 1 },
   cells: { flexDirection: 'row' },
   cell: { alignItems: 'center', justifyContent: 'center', paddingVertical: spacing.sm },

@@ -105,9 +105,11 @@ export function OfferPicker({
             isDisabled={isCurrent && !isAwaitingConfirmation}
             onPress={() => onBuy(selected.productId)}
           />
-          <AppText variant="small" align="center">
-            {t('offers.terms', { price: selected.priceText, household: household.name })}
-          </AppText>
+          {!isCurrent && (
+            <AppText variant="small" align="center">
+              {t('offers.terms', { price: selected.priceText, household: household.name })}
+            </AppText>
+          )}
         </>
       ) : (
         <AppText variant="caption" align="center">

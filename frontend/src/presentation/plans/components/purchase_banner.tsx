@@ -23,6 +23,6 @@ interface PurchaseBannerProps {
 
 export function PurchaseBanner({ outcome: { status, cause } }: PurchaseBannerProps): ReactNode {
   const { t } = useTranslation('plans')
-  const message = [t(`outcomes.${status}`), cause].filter(Boolean).join(' ')
+  const message = [t(`outcomes.${status}`), cause].filter(Boolean).join('\n')
   return <Banner tone={TONES[status]} message={message} />
 }

@@ -96,7 +96,9 @@ export function PetSelectionPage({ navigation }: PageProps<'PetSelection'>): Rea
       <AppText variant="section" role="heading">
         {t('selection.heading')}
       </AppText>
-      <AppText>{t('selection.explanation', { plan: plan.name[language], limit })}</AppText>
+      <AppText color={colors.textSecondary}>
+        {t('selection.explanation', { plan: plan.name[language], limit })}
+      </AppText>
       <MenuGroup>
         {pets.map((pet) => (
           <PetChoiceRow

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { toCalendarDate } from '@/domain/calendar_date'
+import type { DueItem } from '@/domain/due_items'
 import type { Pet, Row } from '@/domain/records'
 import { useFormatters } from '@/i18n/use_formatters'
 import { useCanRecord } from '@/sync/hooks/use_household'
@@ -24,6 +25,8 @@ import { useDeleteRecord } from '../use_delete_record'
 import { useEditRecord } from '../use_edit_record'
 import { useMemberName } from '../use_member_name'
 import { DetailLine, type DetailLineProps } from './detail_line'
+import { DueSection } from './due_section'
+import { RenewButton } from './renew_button'
 
 interface RecordDetailScaffoldProps {
   recordType: LoggedType
@@ -32,6 +35,8 @@ interface RecordDetailScaffoldProps {
   title: string
   /** A line with an empty `value` is left out. */
   lines: DetailLineProps[]
+  /** The record's open next date, and a message that says where the date came from. */
+  due?: { item: DueItem; message: string } | null
   canDelete?: boolean
   footer?: ReactNode
   children?: ReactNode
@@ -44,6 +49,7 @@ export function RecordDetail({
   record,
   title,
   lines,
+  due,
   canDelete = true,
   footer,
   children
@@ -64,7 +70,7 @@ export function RecordDetail({
     <Page
       title={t(`types.${recordType}.name`)}
       actions={openForm && [{ icon: Pencil, label: t('common:actions.edit'), onPress: openForm }]}
-      footer={footer}
+      footer={due && canRecord ? <RenewButton item={due.item} size="large" /> : footer}
     >
       <RejectedEditBanner recordId={record.id} />
       <Card>
@@ -78,6 +84,7 @@ export function RecordDetail({
         </View>
         {lines.map((line) => (line.value ? <DetailLine key={line.label} {...line} /> : null))}
       </Card>
+      {due && <DueSection pet={pet} {...due} />}
       {children}
       <AppText variant="caption" align="center">
         {t('loggedBy', {

@@ -16,8 +16,13 @@ import { LoadBoundary } from '../../errors/load_boundary'
 import { useAppNavigation } from '../../navigation/use_app_navigation'
 import type { LoggedType } from '../record_kinds'
 
-/** The pet's identity, alerts and tabs, which scroll away with each tab's list. */
-export const PetRecordHeaderContext = createContext<ReactNode>(null)
+interface PetRecordHeader {
+  /** The pet's identity, alerts and tabs, which scroll away with each tab's list. */
+  content: ReactNode
+  onScroll?(offset: number): void
+}
+
+export const PetRecordHeaderContext = createContext<PetRecordHeader>({ content: null })
 
 interface RecordTabListProps<Item> {
   pet: Pet
@@ -57,9 +62,10 @@ export function RecordTabList<Item>({
         {...listProps}
         items={isLoaded ? items : []}
         onRefresh={syncNow}
+        onScroll={petRecordHeader.onScroll}
         header={
           <>
-            <View style={styles.fullWidth}>{petRecordHeader}</View>
+            <View style={styles.fullWidth}>{petRecordHeader.content}</View>
             {isLoaded && header}
           </>
         }

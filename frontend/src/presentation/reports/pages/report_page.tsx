@@ -45,6 +45,7 @@ export function ReportPage({ route }: PageProps<'Report'>): ReactNode {
     <Page title={title}>
       {error ? (
         <ErrorState
+          title={t('progress.failedTitle')}
           message={error instanceof ReportFailedError ? t('progress.failed') : describeError(error)}
           isOffline={isNetworkError(error)}
           onRetry={retry}

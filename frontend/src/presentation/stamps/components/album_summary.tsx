@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native'
 
 import type { Pet } from '@/domain/records'
 import { findNextSlot, type StampAlbum } from '@/domain/stamp_album'
+import { uncapitalizeText } from '@/i18n/formatters'
 import { useLanguage } from '@/i18n/use_formatters'
 import { useHousehold } from '@/sync/hooks/use_household'
 import { colors, spacing } from '@/theme/tokens'
@@ -53,7 +54,9 @@ export function AlbumSummary({ pet, album }: AlbumSummaryProps): ReactNode {
           />
           {pet.active && (
             <AppText variant="caption" color={colors.onPrimary}>
-              {nextHint ? t('album.next', { hint: nextHint }) : t('album.complete')}
+              {nextHint
+                ? t('album.next', { hint: uncapitalizeText(nextHint) })
+                : t('album.complete')}
             </AppText>
           )}
         </View>

@@ -14,9 +14,9 @@ import { AppText } from '../../components/app_text'
 import { StampArtwork } from './stamp_artwork'
 import { StampImprint } from './stamp_imprint'
 
-const STAMP_SIZE = 56
+const STAMP_SIZE = 48
 /** Leaves the emergency button of Home's header visible. */
-const RIGHT_INSET = 150
+const RIGHT_INSET = 160
 
 interface CelebrationToastProps {
   stamp: Stamp
@@ -73,7 +73,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
+    minHeight: 60,
     padding: spacing.xs,
+    paddingRight: spacing.sm,
     borderRadius: radius.card,
     backgroundColor: colors.card,
     pointerEvents: 'none',

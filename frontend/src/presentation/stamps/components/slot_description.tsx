@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 
 import type { Stamp } from '@/domain/records'
 import type { StampSlot } from '@/domain/stamp_album'
+import { uncapitalizeText } from '@/i18n/formatters'
 import { useLanguage } from '@/i18n/use_formatters'
 import { colors, spacing } from '@/theme/tokens'
 
@@ -27,7 +28,7 @@ export function SlotDescription({ slot }: SlotDescriptionProps): ReactNode {
   function describeOrigin({ created_by: userId }: Stamp): string {
     if (!rule) return t('claim.claimedBy', { name: getMemberName(userId) })
     const hint = rule.hint[language]
-    return slot.isCounted ? t('slot.achieved', { hint }) : hint
+    return slot.isCounted ? t('slot.achieved', { hint: uncapitalizeText(hint) }) : hint
   }
 
   if (stamp) {

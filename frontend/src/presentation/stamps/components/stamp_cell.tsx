@@ -61,7 +61,7 @@ export function StampCell(props: StampCellProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  cell: { alignItems: 'center', gap: 2, paddingHorizontal: 3 },
+  cell: { alignItems: 'center', gap: 2, paddingHorizontal: spacing.xs },
   claim: {
     marginTop: 2,
     paddingHorizontal: spacing.sm,

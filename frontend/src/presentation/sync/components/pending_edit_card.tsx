@@ -1,3 +1,4 @@
+import CloudUpload from 'lucide-react-native/icons/cloud-upload'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -10,8 +11,12 @@ import { colors, spacing } from '@/theme/tokens'
 import { AppText } from '../../components/app_text'
 import { Badge } from '../../components/badge'
 import { Card } from '../../components/card'
+import { IconTile } from '../../components/icon_tile'
+import { isLoggedType, RECORD_KINDS } from '../../records/record_kinds'
 import { describeRejection } from '../describe_rejection'
 import { RejectedEditActions } from './rejected_edit_actions'
+
+const DEFAULT_KIND = { icon: CloudUpload, tone: 'primary' } as const
 
 interface PendingEditCardProps {
   edit: OutboxEdit
@@ -22,18 +27,22 @@ export function PendingEditCard({ edit }: PendingEditCardProps): ReactNode {
   const { formatDateTime } = useFormatters()
   const pet = useRecords('pets').rows.find(({ id }) => id === edit.petId)
   const title = [t(`records:types.${edit.recordType}.name`), edit.label, pet?.name]
+  const kind = isLoggedType(edit.recordType) ? RECORD_KINDS[edit.recordType] : DEFAULT_KIND
 
   return (
     <Card>
       <View style={styles.heading}>
-        <AppText variant="bodyMedium">{title.filter(Boolean).join(' · ')}</AppText>
-        <AppText variant="caption">
-          {t(`outbox.operations.${edit.operation}`)} · {formatDateTime(new Date(edit.createdAt))}
-        </AppText>
-        <Badge
-          tone={edit.rejection ? 'danger' : 'warning'}
-          label={t(edit.rejection ? 'badge.rejected' : 'badge.pending')}
-        />
+        <IconTile {...kind} />
+        <View style={styles.texts}>
+          <AppText variant="bodyMedium">{title.filter(Boolean).join(' · ')}</AppText>
+          <AppText variant="caption">
+            {t(`outbox.operations.${edit.operation}`)} · {formatDateTime(new Date(edit.createdAt))}
+          </AppText>
+          <Badge
+            tone={edit.rejection ? 'danger' : 'warning'}
+            label={t(edit.rejection ? 'badge.rejected' : 'badge.pending')}
+          />
+        </View>
       </View>
       {edit.rejection && (
         <>
@@ -47,4 +56,7 @@ export function PendingEditCard({ edit }: PendingEditCardProps): ReactNode {
   )
 }
 
-const styles = StyleSheet.create({ heading: { alignItems: 'flex-start', gap: spacing.xs } })
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  texts: { flex: 1, alignItems: 'flex-start', gap: spacing.xs }
+})

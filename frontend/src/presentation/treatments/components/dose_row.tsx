@@ -79,6 +79,7 @@ export function DoseRow({
       <RecordRow
         {...RECORD_KINDS.treatments}
         testID="dose-row"
+        hasShortTrailing
         variant={isMuted ? 'muted' : status === 'missed' ? 'overdue' : 'default'}
         title={titles[heading]}
         lines={[

@@ -42,7 +42,7 @@ export function TreatmentsTab({ pet }: RecordTabProps): ReactNode {
         record={item}
         variant={isPast ? 'muted' : 'default'}
         title={item.medicine}
-        lines={[`${item.dose} · ${describeSchedule(item)}`]}
+        lines={[item.dose, describeSchedule(item)]}
         status={{ text: describeCourse(item, now), tone: isPast ? 'neutral' : 'medicine' }}
       />
     )

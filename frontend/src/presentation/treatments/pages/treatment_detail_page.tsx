@@ -69,7 +69,8 @@ export function TreatmentDetailPage({ pet, record }: RecordDetailProps<'treatmen
       title={record.medicine}
       canDelete={!loadState.isLoading && !entries.some(({ dose }) => dose.given_at)}
       lines={[
-        { label: t('fields.dose'), value: `${record.dose} · ${t(`routes.${record.route}`)}` },
+        { label: t('fields.dose'), value: record.dose },
+        { label: t('fields.route'), value: t(`routes.${record.route}`) },
         { label: t('fields.schedule'), value: `${describeSchedule(record)}\n${dates}` },
         { label: t('fields.instructions'), value: record.instructions }
       ]}

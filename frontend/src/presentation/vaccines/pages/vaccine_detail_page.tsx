@@ -5,12 +5,9 @@ import { getVaccineDueDate, listCurrentVaccines, type DueItem } from '@/domain/d
 import { getVaccineName } from '@/i18n/record_names'
 import { useFormatters } from '@/i18n/use_formatters'
 import { useCatalog } from '@/sync/hooks/use_account'
-import { useCanRecord } from '@/sync/hooks/use_household'
 
 import { Note } from '../../components/note'
-import { DueSection } from '../../records/components/due_section'
 import { RecordDetail } from '../../records/components/record_detail'
-import { RenewButton } from '../../records/components/renew_button'
 import type { RecordDetailProps } from '../../records/record_views'
 import { StickerPhotoCard } from '../../sticker/components/sticker_photo_card'
 import { MissingDateBanner } from '../components/missing_date_banner'
@@ -23,7 +20,6 @@ export function VaccineDetailPage({
   const { t } = useTranslation('vaccines')
   const { formatDate } = useFormatters()
   const catalog = useCatalog()
-  const canRecord = useCanRecord(pet)
   const isCurrent = listCurrentVaccines(catalog, records).includes(record)
   const dueOn = getVaccineDueDate(record)
   const item: DueItem | null = isCurrent && dueOn ? { recordType: 'vaccines', record, dueOn } : null
@@ -39,15 +35,10 @@ export function VaccineDetailPage({
         { label: t('fields.product'), value: record.product },
         { label: t('fields.batch'), value: record.batch }
       ]}
-      footer={item && canRecord && <RenewButton item={item} size="large" />}
+      due={
+        item && { item, message: t(record.vet_next ? 'next.vetMessage' : 'next.suggestedMessage') }
+      }
     >
-      {item && (
-        <DueSection
-          pet={pet}
-          item={item}
-          message={t(record.vet_next ? 'next.vetMessage' : 'next.suggestedMessage')}
-        />
-      )}
       {isCurrent && !dueOn && <MissingDateBanner pet={pet} vaccine={record} />}
       {!isCurrent && <Note text={t('superseded')} />}
       <StickerPhotoCard vaccine={record} />

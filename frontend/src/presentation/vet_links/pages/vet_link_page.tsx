@@ -68,6 +68,7 @@ export function VetLinkPage({ route, navigation }: PageProps<'VetLink'>): ReactN
                 icon={Unlink}
                 title={t('revoke.action')}
                 isDestructive
+                trailing={null}
                 onPress={revocation.run}
               />
             </MenuGroup>

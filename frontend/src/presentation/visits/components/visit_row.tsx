@@ -21,7 +21,7 @@ export function VisitRow({ visit }: VisitRowProps): ReactNode {
       recordType="visits"
       record={visit}
       title={visit.reason}
-      lines={[[formatDate(visit.on), clinicName].filter(Boolean).join(' · ')]}
+      lines={[formatDate(visit.on), clinicName]}
       status={
         visit.is_checkup_completed ? { text: t('checkup.completed'), tone: 'success' } : undefined
       }

@@ -8,9 +8,7 @@ import { useCanRecord } from '@/sync/hooks/use_household'
 
 import { Banner } from '../../components/banner'
 import { useAction } from '../../errors/use_action'
-import { DueSection } from '../../records/components/due_section'
 import { RecordDetail } from '../../records/components/record_detail'
-import { RenewButton } from '../../records/components/renew_button'
 import type { RecordDetailProps } from '../../records/record_views'
 import { useClinicName } from '../use_clinic_name'
 
@@ -38,9 +36,8 @@ export function VisitDetailPage({ pet, record }: RecordDetailProps<'visits'>): R
         { label: t('fields.clinic'), value: clinicName },
         { label: t('fields.notes'), value: record.notes }
       ]}
-      footer={item && canRecord && <RenewButton item={item} size="large" />}
+      due={item && { item, message: t('checkup.detail') }}
     >
-      {item && <DueSection pet={pet} item={item} message={t('checkup.detail')} />}
       {dueOn && isCompleted && (
         <Banner
           tone="success"

@@ -5,9 +5,12 @@ import { StyleSheet, View } from 'react-native'
 
 import { colors, radius, spacing } from '@/theme/tokens'
 
-import { AppText } from '../../components/app_text'
-import { Touchable } from '../../components/touchable'
-import { useHasLargeText } from '../../components/use_scaled_width'
+import { AppText } from './app_text'
+import { Touchable } from './touchable'
+import { useHasLargeText, useScaledWidth } from './use_scaled_width'
+
+/** Below this scaled width, the description moves under the heading and takes the card's width. */
+const MINIMUM_INLINE_WIDTH = 350
 
 interface RadioCardProps {
   leading: ReactNode
@@ -25,6 +28,8 @@ export function RadioCard({
   onPress
 }: RadioCardProps): ReactNode {
   const hasLargeText = useHasLargeText()
+  const isStacked = useScaledWidth() < MINIMUM_INLINE_WIDTH
+  const descriptionText = <AppText variant="caption">{description}</AppText>
   const Indicator = isSelected ? CircleCheck : Circle
   return (
     <Touchable
@@ -35,26 +40,28 @@ export function RadioCard({
       onPress={() => onPress()}
       style={[styles.card, isSelected && styles.selected]}
     >
-      {!hasLargeText && leading}
-      <View style={styles.texts}>
-        <AppText variant="bodyMedium">{title}</AppText>
-        <AppText variant="caption">{description}</AppText>
+      <View style={styles.heading}>
+        {!hasLargeText && leading}
+        <View style={styles.texts}>
+          <AppText variant="bodyMedium">{title}</AppText>
+          {!isStacked && descriptionText}
+        </View>
+        <Indicator color={isSelected ? colors.primary : colors.inputBorder} size={22} />
       </View>
-      <Indicator color={isSelected ? colors.primary : colors.inputBorder} size={22} />
+      {isStacked && descriptionText}
     </Touchable>
   )
 }
 
 const styles = StyleSheet.create({
   card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.sm,
     padding: spacing.md,
     borderRadius: radius.row,
     borderWidth: 1.5,
     borderColor: colors.neutralTint
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 }
 })
