@@ -97,7 +97,7 @@ describe('buying a plan', () => {
 
   it('loads the prices again after a store outage', async () => {
     const { pressText, device } = await openPlan({ script: { isStoreAvailable: false } })
-    await screen.findByText(/did not give us its prices/)
+    await screen.findByText(/could not load the store’s prices/)
     device.script.isStoreAvailable = true
     await pressText('Try again')
 
