@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import type { Pet, Vaccine } from '@/domain/records'
 
@@ -111,4 +111,20 @@ test('a full storage keeps the form open and says why', async () => {
 
   expect(await screen.findByText(t('sync:errors.storageFull'))).toBeOnTheScreen()
   expect(screen.getByRole('checkbox', { name: 'Rabies' })).toBeChecked()
+})
+
+test('the bar names the pet once the header has scrolled away', async () => {
+  await openVaccinesTab()
+  const listContent = await screen.findByText('Call emergency clinic')
+  expect(screen.getAllByText('Toby')).toHaveLength(1)
+
+  fireEvent.scroll(listContent, {
+    nativeEvent: {
+      contentOffset: { x: 0, y: 200 },
+      contentSize: { width: 390, height: 1200 },
+      layoutMeasurement: { width: 390, height: 700 }
+    }
+  })
+
+  await waitFor(() => expect(screen.getAllByText('Toby')).toHaveLength(2))
 })

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test'
 
 import { expect, test } from './support/fixtures'
 
-const SERVER_ERROR = { status: 503, json: { code: 'unavailable', message: '' } }
+const SERVER_ERROR = { status: 503, body: '' }
 
 /** Makes every further read of cached records stay pending or fail. */
 function breakCacheReads(page: Page, outcome: 'pending' | 'failed'): Promise<void> {
@@ -34,7 +34,7 @@ test('first sync', async ({ server, openPhone, capture, t }) => {
 
   await page.route('**/api/sync?*', (route) => route.fulfill(SERVER_ERROR))
   await phone.restart()
-  await expect(page.getByText(t('common:states.errorTitle'))).toBeVisible()
+  await expect(page.getByText(t('sync:failed'))).toBeVisible()
   await capture(page, 'first_sync_error')
 
   await phone.goOffline()

@@ -104,7 +104,7 @@ export const plans = defineTranslations({
       note: 'Cada plan cubre un hogar. Bajar de plan nunca borra registros, documentos ni fotos.',
       yes: 'incluido',
       no: 'no incluido',
-      perPet: '{{count}}\npor mascota',
+      perPet: '{{count}} por mascota',
       basics: {
         history: 'Historia, recordatorios y sellos',
         offline: 'Lectura sin conexión'

@@ -2,7 +2,7 @@ import { defineTranslations } from '../define_translations'
 
 export const sync = defineTranslations({
   es: {
-    offline: 'Sin conexión · datos guardados',
+    offline: 'Sin conexión · puede no estar al día',
     review: 'Revisar',
     failed: 'No pudimos sincronizar',
     badge: {
@@ -53,7 +53,7 @@ export const sync = defineTranslations({
     }
   },
   en: {
-    offline: 'Offline · showing saved data',
+    offline: 'Offline · may not be up to date',
     review: 'Review',
     failed: 'We could not sync',
     badge: {

@@ -13,9 +13,6 @@ import { AppText } from './app_text'
 import { IconButton } from './icon_button'
 import { PageNoticeContext } from './page_notice_context'
 
-/** With more actions than this, a centred title has no room and starts beside the back button. */
-const MAXIMUM_CENTERED_ACTION_COUNT = 2
-
 export interface HeaderAction {
   icon: LucideIcon
   label: string
@@ -44,10 +41,10 @@ export function PageHeader({
   const insets = useSafeAreaInsets()
   const notice = useContext(PageNoticeContext)
   const isRoot = leading === 'none'
-  const isCrowded = actions.length > MAXIMUM_CENTERED_ACTION_COUNT
-  const isCentered = !isRoot && !isCrowded
+  // Beside several actions a centred title has no room, so it starts at the leading button.
+  const isCentered = !isRoot && actions.length <= 1
   // Equal widths on both sides keep the title centred.
-  const sideStyle = isCentered && { width: MINIMUM_TOUCH_SIZE * Math.max(1, actions.length) }
+  const sideStyle = isCentered && { width: MINIMUM_TOUCH_SIZE }
 
   return (
     <View>
@@ -71,7 +68,7 @@ export function PageHeader({
                 variant={isRoot ? 'title' : 'section'}
                 color={colors.onPrimary}
                 align={isCentered ? 'center' : 'left'}
-                numberOfLines={isCrowded ? 1 : 2}
+                numberOfLines={2}
                 maxFontSizeMultiplier={BAR_MAXIMUM_FONT_SCALE}
               >
                 {title}

@@ -16,6 +16,8 @@ interface RadioCardProps {
   leading: ReactNode
   title: string
   description: string
+  /** Keeps a description of a word or two under the title at any width. */
+  hasShortDescription?: boolean
   isSelected: boolean
   onPress: () => void
 }
@@ -24,11 +26,12 @@ export function RadioCard({
   leading,
   title,
   description,
+  hasShortDescription = false,
   isSelected,
   onPress
 }: RadioCardProps): ReactNode {
   const hasLargeText = useHasLargeText()
-  const isStacked = useScaledWidth() < MINIMUM_INLINE_WIDTH
+  const isStacked = useScaledWidth() < MINIMUM_INLINE_WIDTH && !hasShortDescription
   const descriptionText = <AppText variant="caption">{description}</AppText>
   const Indicator = isSelected ? CircleCheck : Circle
   return (

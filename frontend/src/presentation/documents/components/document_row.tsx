@@ -37,7 +37,7 @@ export function DocumentRow({ record }: DocumentRowProps): ReactNode {
       record={record}
       leading={<IconTile icon={DOCUMENT_TYPE_ICONS[record.type]} tone="document" />}
       title={record.title}
-      lines={[t(`types.${record.type}`), `${addedOn} · ${getSummary(record)}`]}
+      lines={[`${t(`types.${record.type}`)} · ${addedOn}`, getSummary(record)]}
       status={isStored === undefined ? undefined : status}
       badge={
         isStored !== undefined && (

@@ -13,14 +13,14 @@ import { useHasLargeText, useScaledWidth } from '../../components/use_scaled_wid
 import { HouseholdSwitcher } from '../../household/components/household_switcher'
 
 /** Below this scaled width, the household's name has a line of its own. */
-const MINIMUM_INLINE_WIDTH = 360
+export const MINIMUM_INLINE_HEADING_WIDTH = 360
 
 export function HomeHeading(): ReactNode {
   const { formatDate } = useFormatters()
   const today = useToday()
   const insets = useSafeAreaInsets()
   const notice = useContext(PageNoticeContext)
-  const isStacked = useScaledWidth() < MINIMUM_INLINE_WIDTH
+  const isStacked = useScaledWidth() < MINIMUM_INLINE_HEADING_WIDTH
   const hasLargeText = useHasLargeText()
 
   return (

@@ -95,6 +95,7 @@ export function TransferHouseholdPage({
               leading={<MemberAvatar name={display_name} />}
               title={display_name}
               description={t(`roles.${role}.name`)}
+              hasShortDescription
               isSelected={id === selectedId}
               onPress={() => setSelectedId(id)}
             />

@@ -44,7 +44,7 @@ export function ComparisonRow({ label, getValue }: ComparisonRowProps): ReactNod
       <AppText
         variant="caption"
         color={colors.text}
-        style={[styles.label, !isStacked && styles.fill]}
+        style={[!!label && styles.label, !isStacked && styles.fill]}
       >
         {label}
       </AppText>

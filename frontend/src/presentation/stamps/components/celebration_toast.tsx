@@ -11,10 +11,12 @@ import { usePet } from '@/sync/hooks/use_household'
 import { BAR_MAXIMUM_FONT_SCALE, colors, radius, shadows, spacing } from '@/theme/tokens'
 
 import { AppText } from '../../components/app_text'
+import { useScaledWidth } from '../../components/use_scaled_width'
+import { MINIMUM_INLINE_HEADING_WIDTH } from '../../home/components/home_heading'
 import { StampArtwork } from './stamp_artwork'
 import { StampImprint } from './stamp_imprint'
 
-const STAMP_SIZE = 48
+const STAMP_SIZE = 44
 /** Leaves the emergency button of Home's header visible. */
 const RIGHT_INSET = 160
 
@@ -29,6 +31,8 @@ export function CelebrationToast({ stamp, otherCount }: CelebrationToastProps): 
   const { t } = useTranslation('stamps')
   const language = useLanguage()
   const insets = useSafeAreaInsets()
+  // In a stacked heading the emergency button is on the second line, below the toast.
+  const right = useScaledWidth() < MINIMUM_INLINE_HEADING_WIDTH ? spacing.sm : RIGHT_INSET
   const pet = usePet(stamp.pet_id)
   const definition = useCatalog().stamps.find(({ code }) => code === stamp.code)
   const heading =
@@ -48,7 +52,7 @@ export function CelebrationToast({ stamp, otherCount }: CelebrationToastProps): 
       testID="stamp-celebration"
       entering={FadeInUp.duration(180)}
       exiting={FadeOut.duration(180)}
-      style={[styles.toast, { top: insets.top + spacing.xs }]}
+      style={[styles.toast, { top: insets.top + 2, right }]}
     >
       <StampImprint size={STAMP_SIZE}>
         <StampArtwork definition={definition} size={STAMP_SIZE} />
@@ -69,13 +73,11 @@ const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
     left: spacing.sm,
-    right: RIGHT_INSET,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
-    minHeight: 60,
-    padding: spacing.xs,
-    paddingRight: spacing.sm,
+    gap: spacing.sm,
+    paddingVertical: 2,
+    paddingHorizontal: spacing.sm,
     borderRadius: radius.card,
     backgroundColor: colors.card,
     pointerEvents: 'none',

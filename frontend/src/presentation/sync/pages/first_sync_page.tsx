@@ -21,6 +21,7 @@ export function FirstSyncPage(): ReactNode {
     <Page leading="none" title={t('firstSync.title')}>
       {error ? (
         <ErrorState
+          title={t('failed')}
           message={describeError(error)}
           isOffline={isNetworkError(error)}
           onRetry={() => void scheduler.syncNow()}

@@ -40,7 +40,7 @@
       <li>Enviarte códigos de acceso y, si tu plan lo incluye, el resumen de los lunes, que puedes apagar.</li>
       <li>Comprobar tu suscripción, responder tus mensajes y corregir fallos.</li>
     </ul>
-    <p>Los recordatorios se programan en tu teléfono, y el texto de los stickers de vacunas se lee en tu teléfono.</p>
+    <p>Los recordatorios se programan en tu celular, y el texto de los stickers de vacunas se lee en tu celular.</p>
   </section>
   <section class="card">
     <h2>4. Quién puede verlos</h2>
@@ -49,7 +49,7 @@
       <li><strong>Quien tenga un enlace para el veterinario</strong> ve lo que ese enlace incluye hasta que venza o se revoque. Nunca incluye gastos ni correos.</li>
       <li><strong>Nuestros encargados</strong> de alojamiento, envío de correo e informes de fallos (Sentry) tratan datos por cuenta nuestra y pueden estar fuera de Colombia. Al aceptar esta política autorizas esa transmisión.</li>
       <li><strong>Apple y Google</strong> intervienen cuando entras con ellos o compras un plan.</li>
-      <li><strong>Google ML Kit</strong> lee en tu teléfono los stickers de vacunas y, en Android, los códigos QR. Las imágenes y su texto no se envían a Google, pero ML Kit puede enviarle datos técnicos sobre su propio uso: el modelo del dispositivo, la versión de la app, un identificador de instalación y cifras de rendimiento. En Android bloqueamos esos envíos; en iPhone no se pueden desactivar.</li>
+      <li><strong>Google ML Kit</strong> lee en tu celular los stickers de vacunas y, en Android, los códigos QR. Las imágenes y su texto no se envían a Google, pero ML Kit puede enviarle datos técnicos sobre su propio uso: el modelo del dispositivo, la versión de la app, un identificador de instalación y cifras de rendimiento. En Android bloqueamos esos envíos; en iPhone no se pueden desactivar.</li>
       <li><strong>Las autoridades</strong>, cuando la ley lo exija.</li>
     </ul>
   </section>

@@ -18,7 +18,7 @@
   </section>
   <section class="card">
     <h2>2. Tu cuenta y tu hogar</h2>
-    <p>Cuida el acceso a tu correo y a tu teléfono. Los propietarios de un hogar deciden quién entra, con qué rol y qué enlaces se comparten. Cualquier persona que tenga un enlace vigente para el veterinario puede abrirlo.</p>
+    <p>Cuida el acceso a tu correo y a tu celular. Los propietarios de un hogar deciden quién entra, con qué rol y qué enlaces se comparten. Cualquier persona que tenga un enlace vigente para el veterinario puede abrirlo.</p>
   </section>
   <section class="card">
     <h2>3. Tu contenido</h2>
@@ -26,7 +26,7 @@
   </section>
   <section class="card">
     <h2>4. Recordatorios</h2>
-    <p>Los recordatorios dependen de los permisos, la batería y los ajustes de tu teléfono, y pueden retrasarse o no llegar. Antes de dar una dosis, revisa en la app si alguien ya la dio.</p>
+    <p>Los recordatorios dependen de los permisos, la batería y los ajustes de tu celular, y pueden retrasarse o no llegar. Antes de dar una dosis, revisa en la app si alguien ya la dio.</p>
   </section>
   <section class="card">
     <h2>5. Planes y pagos</h2>
