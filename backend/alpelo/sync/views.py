@@ -1,13 +1,14 @@
 from typing import Any
 from uuid import UUID
 
+from django.http import HttpRequest, HttpResponse, HttpResponseBase
 from drf_spectacular.utils import OpenApiParameter, extend_schema
 from rest_framework import serializers
 from rest_framework.request import Request
-from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from alpelo.accounts.authentication import get_user
+from alpelo.core.json import encode_json
 from alpelo.households.access import get_readable_household
 from alpelo.sync.pages import ResetReason, build_sync_page
 from alpelo.sync.record_types import RECORD_SERIALIZERS
@@ -40,9 +41,16 @@ class SyncView(APIView):
         ],
         responses=SyncPageSerializer,
     )
-    def get(self, request: Request) -> Response:
+    def get(self, request: Request) -> HttpResponse:
         query = request.query_params
         household_id = parse_uuid(field="household_id", value=query.get("household_id"))
         household = get_readable_household(user=get_user(request), household_id=household_id)
         page = build_sync_page(household=household, cursor=query.get("since"))
-        return Response(page)
+        return HttpResponse(encode_json(page), content_type="application/json")
+
+    def dispatch(self, request: HttpRequest, *args: Any, **kwargs: Any) -> HttpResponseBase:
+        # A view and DRF's Response are in reference cycles, which would keep a page's megabytes
+        # until a full garbage collection. So `get` returns an HttpResponse, and the view drops it.
+        response = super().dispatch(request, *args, **kwargs)
+        del self.response
+        return response

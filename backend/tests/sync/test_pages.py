@@ -1,3 +1,5 @@
+import gc
+import weakref
 from datetime import UTC, date, datetime
 
 import orjson
@@ -5,13 +7,15 @@ import pytest
 from django.core.management import call_command
 from django.utils import timezone
 from pytest_django import DjangoAssertNumQueries
-from rest_framework.test import APIClient
+from rest_framework.test import APIClient, APIRequestFactory
 
+from alpelo.accounts.sessions import create_session
 from alpelo.core.json import encode_json
 from alpelo.households.models import Household, Role
 from alpelo.pets.models import Pet
 from alpelo.sync import pages
 from alpelo.sync.record_types import RECORD_SERIALIZERS
+from alpelo.sync.views import SyncView
 from alpelo.treatments.models import Dose
 from alpelo.visits.models import Visit
 from alpelo.weights.models import Weight
@@ -147,3 +151,17 @@ def test_unreadable_cursor_restarts_from_zero(user_client: APIClient, pet: Pet) 
     page = fetch_page(user_client, pet.household, "not-a-cursor")
 
     assert page == fetch_page(user_client, pet.household) | {"reset_reason": "expired"}
+
+
+def test_page_is_freed_without_a_garbage_collection(household: Household) -> None:
+    access_token = create_session(user=household.owner).access_token
+    request = APIRequestFactory().get(
+        f"/sync?household_id={household.id}", headers={"Authorization": f"Bearer {access_token}"}
+    )
+
+    gc.disable()
+    try:
+        response_reference = weakref.ref(SyncView.as_view()(request))
+        assert response_reference() is None
+    finally:
+        gc.enable()
