@@ -55,6 +55,20 @@ test('reading recent doses loads no older month', async () => {
   expect(JSON.stringify(multiGet.mock.calls)).not.toContain('2026-06')
 })
 
+test('simultaneous readers of a partition share one storage read', async () => {
+  const { device, startEngine, pet } = await setUpEngine({ vaccines: [buildVaccine()] })
+  const { reader } = (await startEngine()).replica
+  const multiGet = jest.spyOn(device.storage, 'multiGet').mockClear()
+
+  const results = await Promise.all([
+    reader.readRecords('vaccines'),
+    reader.readRecords('vaccines', { petId: pet.id })
+  ])
+
+  expect(results.map((rows) => rows.length)).toEqual([1, 1])
+  expect(multiGet).toHaveBeenCalledTimes(1)
+})
+
 test('the cursor does not advance when the rows cannot be stored', async () => {
   const { server, device, engine } = await setUpEngine()
   server.records.putRows({ vaccines: [buildVaccine()] })

@@ -27,6 +27,7 @@ export interface RowChange {
 export class RecordCache {
   private readonly partitionsByType = new Map<RecordType, Map<string, Partition>>()
   private readonly loadedRows = new Map<string, Row[]>()
+  private readonly runningReads = new Map<string, Promise<void>>()
 
   constructor(
     private readonly storage: KeyValueStore,
@@ -100,10 +101,21 @@ export class RecordCache {
     }
   }
 
+  /** Callers that need the same partition at the same time, as Home's cards do, share one read. */
   private async loadKeys(keys: string[]): Promise<void> {
     const unloadedKeys = keys.filter((key) => this.isIndexed(key) && !this.loadedRows.has(key))
-    if (unloadedKeys.length === 0) return
-    for (const [key, text] of await this.storage.multiGet(unloadedKeys)) {
+    const unreadKeys = unloadedKeys.filter((key) => !this.runningReads.has(key))
+    if (unreadKeys.length > 0) {
+      const read = this.readPartitions(unreadKeys).finally(() =>
+        unreadKeys.forEach((key) => this.runningReads.delete(key))
+      )
+      for (const key of unreadKeys) this.runningReads.set(key, read)
+    }
+    await Promise.all(new Set(unloadedKeys.map((key) => this.runningReads.get(key))))
+  }
+
+  private async readPartitions(keys: string[]): Promise<void> {
+    for (const [key, text] of await this.storage.multiGet(keys)) {
       // A write or a deletion may have replaced the partition while it was being read.
       if (this.loadedRows.has(key) || !this.isIndexed(key)) continue
       const rows = parseStoredJson<Row[]>(text)
