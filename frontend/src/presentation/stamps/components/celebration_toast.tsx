@@ -76,6 +76,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
+    minHeight: 56,
     paddingVertical: 2,
     paddingHorizontal: spacing.sm,
     borderRadius: radius.card,
