@@ -15,14 +15,21 @@ export interface Partition {
   recordType: RecordType
   /** Empty for a type that belongs to the household. */
   petId: string
-  /** The month of a dose, the year in which another pet record was created, or empty. */
+  /** The month of a dose, the year of creation for a type that is split by year, or empty. */
   period: string
 }
 
+/** Types with many or long rows. Each other type takes one key per pet, which is quicker to read. */
+const TYPES_SPLIT_BY_YEAR: RecordType[] = ['weights', 'visits', 'documents', 'expenses']
+
 export function getPartition(recordType: RecordType, row: Row): Partition {
-  const petId = getPetId(row) ?? ''
-  const period = 'due_at' in row ? row.due_at.slice(0, 7) : row.created_at.slice(0, 4)
-  return { householdId: row.household_id, recordType, petId, period: petId ? period : '' }
+  const period = getPeriod(recordType, row)
+  return { householdId: row.household_id, recordType, petId: getPetId(row) ?? '', period }
+}
+
+function getPeriod(recordType: RecordType, row: Row): string {
+  if ('due_at' in row) return row.due_at.slice(0, 7)
+  return TYPES_SPLIT_BY_YEAR.includes(recordType) ? row.created_at.slice(0, 4) : ''
 }
 
 export function formatPartition({ householdId, recordType, petId, period }: Partition): string {
