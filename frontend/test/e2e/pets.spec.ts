@@ -46,7 +46,7 @@ test('a pet added offline reaches the server with every field and its photo', as
   await page.getByRole('textbox', { name: 'Allergies' }).fill('ivermectin')
   await page.getByRole('textbox', { name: 'Serious conditions' }).fill('epilepsy')
   await page.getByRole('textbox', { name: 'Breed' }).fill('Beagle')
-  await page.getByRole('textbox', { name: 'Colour' }).fill('Tricolour')
+  await page.getByRole('textbox', { name: 'Color' }).fill('Tricolour')
   await page.getByRole('textbox', { name: 'Microchip number' }).fill('985112004567890')
   await page.getByRole('checkbox', { name: 'Neutered or spayed' }).click()
   await page.getByRole('button', { name: 'Save pet' }).click()
