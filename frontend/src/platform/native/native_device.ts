@@ -10,7 +10,6 @@ import { expoCameraAccess } from './expo_camera_access'
 import { ExpoCameraView } from './expo_camera_view'
 import { ExpoQrScannerView } from './expo_qr_scanner_view'
 import { IosDateTimePicker } from './ios_date_time_picker'
-import { mlKitTextRecognizer } from './ml_kit_text_recognizer'
 import { nativeBilling } from './native_billing'
 import { nativeFiles } from './native_files'
 import { createNativeIdentity } from './native_identity'
@@ -18,6 +17,7 @@ import { nativeLinks } from './native_links'
 import { NativePdfView } from './native_pdf_view'
 import { nativeSecrets } from './native_secrets'
 import { nativeShareSheet } from './native_share_sheet'
+import { nativeTextRecognizer } from './native_text_recognizer'
 import { nativeZipArchiver } from './native_zip_archiver'
 import { createNetInfoMonitor } from './net_info_monitor'
 import { createNotifeeScheduler } from './notifee_scheduler'
@@ -36,7 +36,7 @@ export function createNativeDevice(settings: BuildSettings): DeviceServices {
     mediaPicker: expoMediaPicker,
     imageEditor: expoImageEditor,
     camera: expoCameraAccess,
-    textRecognizer: mlKitTextRecognizer,
+    textRecognizer: nativeTextRecognizer,
     shareSheet: nativeShareSheet,
     zipArchiver: nativeZipArchiver,
     identity: createNativeIdentity(settings),

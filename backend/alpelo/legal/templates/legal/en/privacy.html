@@ -49,7 +49,7 @@
       <li><strong>Anyone with a vet link</strong> sees what that link covers until it expires or is revoked. It never includes expenses or email addresses.</li>
       <li><strong>Our processors</strong> for hosting, email delivery and crash reports (Sentry) handle data on our behalf and may be outside Colombia. By accepting this policy you authorize that transmission.</li>
       <li><strong>Apple and Google</strong> take part when you sign in with them or buy a plan.</li>
-      <li><strong>Google ML Kit</strong> reads vaccine stickers on your phone and, on Android, QR codes. The images and their text are not sent to Google, but ML Kit can send it technical data about its own use: the device model, the app version, an installation identifier and performance figures. We block those uploads on Android; on iPhone they cannot be turned off.</li>
+      <li><strong>Google ML Kit</strong> reads vaccine stickers and QR codes on Android phones. The images and their text are not sent to Google. ML Kit would send it technical data about its own use (the device model, the app version, an installation identifier and performance figures), so we remove the component that uploads them. The iPhone app does not contain ML Kit.</li>
       <li><strong>Authorities</strong>, when the law requires it.</li>
     </ul>
   </section>

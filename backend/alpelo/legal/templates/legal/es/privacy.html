@@ -49,7 +49,7 @@
       <li><strong>Quien tenga un enlace para el veterinario</strong> ve lo que ese enlace incluye hasta que venza o se revoque. Nunca incluye gastos ni correos.</li>
       <li><strong>Nuestros encargados</strong> de alojamiento, envío de correo e informes de fallos (Sentry) tratan datos por cuenta nuestra y pueden estar fuera de Colombia. Al aceptar esta política autorizas esa transmisión.</li>
       <li><strong>Apple y Google</strong> intervienen cuando entras con ellos o compras un plan.</li>
-      <li><strong>Google ML Kit</strong> lee en tu celular los stickers de vacunas y, en Android, los códigos QR. Las imágenes y su texto no se envían a Google, pero ML Kit puede enviarle datos técnicos sobre su propio uso: el modelo del dispositivo, la versión de la app, un identificador de instalación y cifras de rendimiento. En Android bloqueamos esos envíos; en iPhone no se pueden desactivar.</li>
+      <li><strong>Google ML Kit</strong> lee los stickers de vacunas y los códigos QR en los celulares Android. Las imágenes y su texto no se envían a Google. ML Kit le enviaría datos técnicos sobre su propio uso (el modelo del dispositivo, la versión de la app, un identificador de instalación y cifras de rendimiento), por lo que quitamos el componente que los envía. La app para iPhone no contiene ML Kit.</li>
       <li><strong>Las autoridades</strong>, cuando la ley lo exija.</li>
     </ul>
   </section>
