@@ -1276,6 +1276,39 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /households/{id}/expense-totals:
+    get:
+      operationId: households_expense_totals_list
+      description: Returns the totals by pet, month and category. Any role can, if
+        the plan has them.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - households
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/MonthlyTotal'
+          description: ''
+        '304':
+          description: No response body
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /households/{id}/purchases:
     post:
       operationId: households_purchases_create
@@ -1781,6 +1814,37 @@ paths:
               schema:
                 $ref: '#/components/schemas/Pet'
           description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /pets/{id}/book:
+    get:
+      operationId: pets_book_retrieve
+      description: Returns the pet's book. Any role can, if the plan has it or the
+        launch gift applies.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - pets
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Book'
+          description: ''
+        '304':
+          description: No response body
         default:
           description: The request was refused or failed.
           content:
@@ -2722,6 +2786,27 @@ components:
       required:
       - identity_token
       - nonce
+    Book:
+      type: object
+      description: The chapters of a pet's book, each oldest first.
+      properties:
+        moments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Stamp'
+          description: The milestones and birthdays.
+        vaccines:
+          type: array
+          items:
+            $ref: '#/components/schemas/Vaccine'
+        weights:
+          type: array
+          items:
+            $ref: '#/components/schemas/Weight'
+      required:
+      - moments
+      - vaccines
+      - weights
     Catalog:
       type: object
       properties:
@@ -2773,6 +2858,28 @@ components:
       - themes
       - vaccine_groups
       - vaccine_schedule
+    CategoryAmounts:
+      type: object
+      properties:
+        food:
+          type: integer
+        vet:
+          type: integer
+        medicine:
+          type: integer
+        grooming:
+          type: integer
+        accessories:
+          type: integer
+        other:
+          type: integer
+      required:
+      - accessories
+      - food
+      - grooming
+      - medicine
+      - other
+      - vet
     Clinic:
       type: object
       description: Validates a request against `instance`, which for a POST is a new,
@@ -3733,6 +3840,25 @@ components:
       - role
       - user_id
       - version
+    MonthlyTotal:
+      type: object
+      properties:
+        pet_id:
+          type: string
+          format: uuid
+        month:
+          type: string
+          format: date
+          description: The first day of the month.
+        expense_count:
+          type: integer
+        amounts_cop:
+          $ref: '#/components/schemas/CategoryAmounts'
+      required:
+      - amounts_cop
+      - expense_count
+      - month
+      - pet_id
     Nonce:
       type: object
       properties:

@@ -40,6 +40,7 @@ PROJECT_APPS = [
     "alpelo.expenses",
     "alpelo.documents",
     "alpelo.stamps",
+    "alpelo.book",
     "alpelo.vet_links",
     "alpelo.reports",
     "alpelo.billing",

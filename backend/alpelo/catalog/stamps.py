@@ -74,3 +74,13 @@ def get_automatic_stamps(species: str) -> dict[str, Rule]:
 
 def is_milestone(*, code: str, species: str) -> bool:
     return code in get_slot_codes(species) and code not in get_automatic_stamps(species)
+
+
+@cache
+def get_moment_codes() -> frozenset[str]:
+    """Return the codes of every species' milestones and birthdays, which the book lists."""
+    return frozenset(
+        row["code"]
+        for row in load_catalog_data()["stamps"]
+        if row["rule"] is None or get_rules()[row["rule"]].measure.type == RuleType.AGE
+    )

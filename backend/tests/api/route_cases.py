@@ -80,6 +80,8 @@ ROUTE_CASES = [
     RouteCase("GET /households/{id}/subscription", MEMBERS, requests.build_household_request),
     RouteCase("POST /households/{id}/purchases", OWNERS, requests.build_purchase),
     RouteCase("POST /households/{id}/active-pets", OWNERS, requests.build_pet_selection),
+    RouteCase("GET /households/{id}/expense-totals", MEMBERS, requests.build_household_request),
+    RouteCase("GET /pets/{id}/book", MEMBERS, requests.build_pet_request),
     RouteCase("PATCH /memberships/{id}", OWNERS, requests.build_role_change),
     RouteCase("DELETE /memberships/{id}", OWNERS, requests.build_member_removal),
     RouteCase("GET /invites", OWNERS, requests.build_household_query),

@@ -56,6 +56,10 @@ def build_household_request(scenario: Scenario) -> RouteRequest:
     return RouteRequest(scenario.household.id)
 
 
+def build_pet_request(scenario: Scenario) -> RouteRequest:
+    return RouteRequest(scenario.pet.id)
+
+
 def build_household_creation(scenario: Scenario) -> RouteRequest:
     return RouteRequest(body={"id": str(uuid.uuid4()), "name": "Finca"})
 

@@ -42,6 +42,16 @@ def test_gift_unlocks_every_choice_through_its_last_second(
     assert patch_household(create_household(), **body).status_code == status
 
 
+@pytest.mark.parametrize(("instant", "status"), [(LAST_SECOND, 200), (NEXT_SECOND, 403)])
+def test_gift_unlocks_the_book_through_its_last_second(
+    clock: time_machine.Traveller, instant: datetime, status: int
+) -> None:
+    clock.move_to(instant)
+    pet = create_pet(create_household())
+
+    assert create_client(pet.household.owner).get(f"/pets/{pet.id}/book").status_code == status
+
+
 @pytest.mark.parametrize(("created_at", "is_awarded"), [(LAST_SECOND, True), (NEXT_SECOND, False)])
 def test_only_an_early_user_gets_the_welcome_stamp(created_at: datetime, is_awarded: bool) -> None:
     household = create_household(owner=create_user(created_at=created_at))

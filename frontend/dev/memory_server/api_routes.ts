@@ -7,6 +7,7 @@ import { householdRoutes } from './routes/household_routes'
 import { recordRoutes } from './routes/record_routes'
 import { reportRoutes } from './routes/report_routes'
 import { settingsRoutes } from './routes/settings_routes'
+import { summaryRoutes } from './routes/summary_routes'
 import { vetLinkRoutes } from './routes/vet_link_routes'
 
 /** The first route that matches a request answers it. */
@@ -17,6 +18,7 @@ export const API_ROUTES: Route[] = [
   ...doseRoutes,
   ...vetLinkRoutes,
   ...reportRoutes,
+  ...summaryRoutes,
   ...fileRoutes,
   ...householdRoutes,
   ...recordRoutes

@@ -23,6 +23,10 @@ export function getErrorCode(error: unknown): string | null {
   return error instanceof ApiError ? (error.body?.code ?? null) : null
 }
 
+export function isPlanRefusal(error: unknown): boolean {
+  return getErrorCode(error) === 'plan_limit_reached'
+}
+
 export function isNetworkError(error: unknown): boolean {
   return error instanceof ApiError && error.status === null
 }

@@ -1,5 +1,5 @@
 import { addToDate, type CalendarDate } from './calendar_date'
-import type { Expense } from './records'
+import type { Expense, MonthlyTotal } from './records'
 
 export type PeriodUnit = 'month' | 'year'
 
@@ -24,40 +24,54 @@ export function getPeriodStart({ unit, offset }: Period, today: CalendarDate): C
 }
 
 export function filterByPeriod(
-  expenses: readonly Expense[],
+  totals: readonly MonthlyTotal[],
   period: Period,
   today: CalendarDate
-): Expense[] {
+): MonthlyTotal[] {
   const prefix = getPeriodStart(period, today).slice(0, period.unit === 'month' ? 7 : 4)
-  return expenses.filter((expense) => expense.on.startsWith(prefix))
+  return totals.filter(({ month }) => month.startsWith(prefix))
 }
 
-export function sumAmounts(expenses: readonly Expense[]): number {
-  return expenses.reduce((sum, expense) => sum + expense.amount_cop, 0)
+export function sumAmounts(totals: readonly MonthlyTotal[]): number {
+  return sumNumbers(totals.flatMap((total) => Object.values(total.amounts_cop)))
+}
+
+export function countExpenses(totals: readonly MonthlyTotal[]): number {
+  return sumNumbers(totals.map((total) => total.expense_count))
 }
 
 /** Returns the totals of the page of periods that includes `period`, oldest first. */
 export function listPeriodTotals(
-  expenses: readonly Expense[],
+  totals: readonly MonthlyTotal[],
   { unit, offset }: Period,
   today: CalendarDate
 ): Total<Period>[] {
   const oldestOffset = offset - (offset % PERIODS_PER_PAGE) + PERIODS_PER_PAGE - 1
   return Array.from({ length: PERIODS_PER_PAGE }, (_, index) => {
     const key = { unit, offset: oldestOffset - index }
-    return { key, amountCop: sumAmounts(filterByPeriod(expenses, key, today)) }
+    return { key, amountCop: sumAmounts(filterByPeriod(totals, key, today)) }
   })
 }
 
-/** Returns one total per value of `field`, largest first. */
-export function listTotalsBy<Field extends 'category' | 'pet_id'>(
-  expenses: readonly Expense[],
-  field: Field
-): Total<Expense[Field]>[] {
-  return [...new Set(expenses.map((expense) => expense[field]))]
-    .map((key) => ({
-      key,
-      amountCop: sumAmounts(expenses.filter((expense) => expense[field] === key))
-    }))
+export function listCategoryTotals(totals: readonly MonthlyTotal[]): Total<Expense['category']>[] {
+  const amounts = totals.flatMap((total) => Object.entries(total.amounts_cop))
+  return sumByKey(amounts as [Expense['category'], number][])
+}
+
+export function listPetTotals(totals: readonly MonthlyTotal[]): Total<string>[] {
+  return sumByKey(totals.map((total) => [total.pet_id, sumAmounts([total])]))
+}
+
+/** Returns one total per key whose amounts are not all zero, largest first. */
+function sumByKey<Key>(amounts: [Key, number][]): Total<Key>[] {
+  const sums = new Map<Key, number>()
+  for (const [key, amountCop] of amounts) sums.set(key, (sums.get(key) ?? 0) + amountCop)
+  return [...sums]
+    .map(([key, amountCop]) => ({ key, amountCop }))
+    .filter(({ amountCop }) => amountCop > 0)
     .sort((first, second) => second.amountCop - first.amountCop)
+}
+
+function sumNumbers(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0)
 }

@@ -16,6 +16,9 @@ type ServerManagedField =
 /** A row without the fields that every record type shares. */
 export type RecordFields<Type extends RecordType> = Omit<Row<Type>, ServerManagedField>
 
+export type Book = Schemas['Book']
+export type MonthlyTotal = Schemas['MonthlyTotal']
+
 export type Household = Row<'households'>
 export type Membership = Row<'memberships'>
 export type Pet = Row<'pets'>

@@ -16,8 +16,6 @@ export interface StampSlot {
   isCounted: boolean
 }
 
-export type EarnedSlot = StampSlot & { stamp: Stamp }
-
 export interface StampAlbum {
   /** The uncounted stamps that the pet has, then the slots of its species. */
   slots: StampSlot[]
@@ -61,12 +59,4 @@ export function findNextSlot({ slots }: StampAlbum): StampSlot | undefined {
     .filter(({ rule }) => rule && rule.type !== 'age')
     .sort((first, second) => countMissing(first) - countMissing(second))
   return nearestSlot ?? lockedSlots.find(({ rule }) => !rule) ?? lockedSlots[0]
-}
-
-/** Returns the milestones and birthdays that the pet has reached, oldest first. */
-export function listMoments({ slots }: StampAlbum): EarnedSlot[] {
-  return slots
-    .flatMap(({ stamp, ...slot }) => (stamp ? [{ ...slot, stamp }] : []))
-    .filter(({ rule }) => !rule || rule.type === 'age')
-    .sort((first, second) => getStampDate(first.stamp).localeCompare(getStampDate(second.stamp)))
 }

@@ -11,6 +11,7 @@ import { FileCache } from './cache/file_cache'
 import { OutboxSender } from './outbox/outbox_sender'
 import { RecordWriter } from './outbox/record_writer'
 import { Replica } from './cache/replica'
+import { SummaryDownloader } from './summary_downloader'
 
 export interface SyncEngineOptions {
   api: ApiClient
@@ -40,6 +41,7 @@ export class SyncEngine {
   readonly replica: Replica
   readonly writer: RecordWriter
   readonly sender: OutboxSender
+  readonly summaryDownloader: SummaryDownloader
   /** Reads the user and their household list, and erases households that they have left. */
   readonly refreshAccount = createCoalescedTask(() => this.loadAccount())
   private readonly pullTasks = new Map<string, () => Promise<void>>()
@@ -56,6 +58,7 @@ export class SyncEngine {
       fileCache: this.fileCache,
       onAccepted: (recordType, row) => this.storeAcceptedRow(recordType, row)
     })
+    this.summaryDownloader = new SummaryDownloader(options.api, this.replica)
   }
 
   /** Refreshes the household list and pulls every household. */

@@ -69,6 +69,41 @@ test('an upgrade through the store reactivates the pets on every phone', async (
   await expect(recorderPage.getByText(t('plans:selection.bannerTitle'))).toBeHidden()
 })
 
+test('the totals follow an expense that another member logs', async ({ server, openPhone, t }) => {
+  const household = await server.createHousehold({ plan: 'standard' })
+  const { id: pet_id } = await household.createRecord('pets')
+  await household.createRecord('expenses', { pet_id, on: '2027-01-02', amount_cop: 45_000 })
+  const { page } = await openPhone(await household.addMember('viewer'))
+  await page.getByRole('tab', { name: t('common:tabs.pets') }).click()
+  await page.getByRole('button', { name: t('expenses:totals.link') }).click()
+  await expect(page.getByTestId('period-total')).toHaveText('COP 45,000')
+
+  await household.createRecord('expenses', { pet_id, on: '2027-01-14', amount_cop: 5000 })
+
+  await expect(page.getByTestId('period-total')).toHaveText('COP 50,000')
+})
+
+test("an opened pet's totals and book are readable offline", async ({ server, openPhone }) => {
+  const household = await server.createHousehold({ plan: 'standard' })
+  const { id: pet_id } = await household.createRecord('pets')
+  await household.createRecord('expenses', { pet_id, on: '2027-01-02', amount_cop: 45_000 })
+  const phone = await openPhone(household.owner)
+  const { page } = phone
+  const downloads = [/expense-totals$/, /book$/].map((url) =>
+    page.waitForEvent('requestfinished', (request) => url.test(request.url()))
+  )
+  await page.getByTestId('pet-card').click()
+  await Promise.all(downloads)
+
+  await phone.goOffline()
+
+  await page.getByRole('tab', { name: 'Expenses' }).click()
+  await expect(page.getByTestId('period-total')).toHaveText('COP 45,000')
+  await page.getByRole('tab', { name: 'Stamps' }).click()
+  await page.getByRole('button', { name: 'Open book' }).click()
+  await expect(page.getByText('Swipe to open it')).toBeVisible()
+})
+
 test('a renewal in the store keeps the plan past its first period', async ({ server, clock }) => {
   const household = await server.createHousehold()
   await subscribeHousehold(server, household)

@@ -89,3 +89,28 @@ test("splits the household's month by category and by pet", async () => {
   expect(await screen.findByLabelText('Food: COP 65,000')).toBeOnTheScreen()
   expect(screen.getByLabelText('Luna: COP 20,000')).toBeOnTheScreen()
 })
+
+test('says that the totals lack an expense logged offline', async () => {
+  const { pressControl, goOffline, user } = await openExpenses({ rows, plan: 'standard' })
+  await screen.findByTestId('period-total')
+  goOffline()
+
+  await pressControl('Log expense')
+  await user.paste(await screen.findByLabelText('Amount'), '5000')
+  await pressControl('Vet', 'radio')
+  await pressControl('Save expense')
+
+  expect(await screen.findByText(/do not yet include 1 change pending sync/)).toBeOnTheScreen()
+})
+
+test('downloads missing totals when the connection returns', async () => {
+  const { pressControl, goOffline, goOnline } = await openPets({ rows, plan: 'standard' })
+  goOffline()
+  await pressControl(/^Toby/)
+  await pressControl('Expenses', 'tab')
+  await screen.findByText('Go online once to download the totals.')
+
+  goOnline()
+
+  expect(await screen.findByTestId('period-total')).toHaveTextContent('COP 130,000')
+})

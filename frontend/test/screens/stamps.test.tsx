@@ -164,6 +164,16 @@ describe('book', () => {
     expect(await screen.findByRole('button', { name: 'See plans' })).toBeOnTheScreen()
   })
 
+  it("is locked when the server refuses it, whatever the phone's clock says", async () => {
+    const { press, server } = await openHome({ now: DURING_GIFT })
+    const refusal = { code: 'plan_limit_reached', message: 'The Free plan lacks the book.' }
+    server.refuseRequests('get', '/pets/{id}/book', 403, refusal)
+
+    await press('Open the book')
+
+    expect(await screen.findByRole('button', { name: 'See plans' })).toBeOnTheScreen()
+  })
+
   it('previews a locked decoration and offers the upgrade in place of saving it', async () => {
     const { press, server } = await openHome()
     await press('Dress up the pet')

@@ -55,7 +55,12 @@ export const expenses = defineTranslations({
       },
       byCategory: 'Por categoría',
       byPet: 'Por mascota',
-      percentage: '{{value}} %'
+      percentage: '{{value}} %',
+      pendingChanges_one: 'Los totales aún no incluyen {{count}} cambio pendiente de sincronizar.',
+      pendingChanges_other:
+        'Los totales aún no incluyen {{count}} cambios pendientes de sincronizar.',
+      unconfirmed: 'Estos son los últimos totales descargados.',
+      notDownloaded: 'Conéctate a internet una vez para descargar los totales.'
     },
     locked: {
       title: 'Mira en qué se va la plata',
@@ -119,7 +124,11 @@ export const expenses = defineTranslations({
       },
       byCategory: 'By category',
       byPet: 'By pet',
-      percentage: '{{value}}%'
+      percentage: '{{value}}%',
+      pendingChanges_one: 'The totals do not yet include {{count}} change pending sync.',
+      pendingChanges_other: 'The totals do not yet include {{count}} changes pending sync.',
+      unconfirmed: 'These are the last downloaded totals.',
+      notDownloaded: 'Go online once to download the totals.'
     },
     locked: {
       title: 'See where the money goes',

@@ -9,7 +9,7 @@ import { describeError } from './describe_error'
 
 interface LoadBoundaryProps {
   state: LoadState
-  children: ReactNode
+  children?: ReactNode
 }
 
 /** Shows a skeleton while `state` is loading, its error with a retry, and otherwise `children`. */

@@ -2,7 +2,6 @@ import { useMemo } from 'react'
 
 import type { Pet } from '@/domain/records'
 import { buildAlbum, type StampAlbum } from '@/domain/stamp_album'
-import type { CountedRecords } from '@/domain/stamp_progress'
 import { useCatalog } from '@/sync/hooks/use_account'
 import { combineLoadStates, useRecords, type LoadState } from '@/sync/hooks/use_records'
 
@@ -10,7 +9,6 @@ import { useToday } from '../components/use_now'
 
 interface StampAlbumResult {
   album: StampAlbum
-  records: CountedRecords
   state: LoadState
 }
 
@@ -42,5 +40,5 @@ export function useStampAlbum(pet: Pet): StampAlbumResult {
     [catalog, stamps.rows, pet, records, today]
   )
   const state = combineLoadStates([stamps, vaccines, dewormings, weights, visits, meals, documents])
-  return { album, records, state }
+  return { album, state }
 }

@@ -8,6 +8,7 @@ import { getFileReference, type FileCache } from './file_cache'
 import { Outbox } from '../outbox/outbox'
 import { RecordCache, type RowChange, type RowsByType } from './record_cache'
 import { RecordReader } from './record_reader'
+import { SummaryCache, type Summary, type SummaryReference } from './summary_cache'
 import { getAccountPrefix } from '../storage/storage_keys'
 
 /** One account's data on this phone. Every change to the cached rows goes through it. */
@@ -18,6 +19,7 @@ export class Replica {
   readonly cache: RecordCache
   readonly outbox: Outbox
   readonly reader: RecordReader
+  readonly summaries: SummaryCache
   private isClosed = false
 
   constructor(
@@ -31,6 +33,7 @@ export class Replica {
     )
     this.outbox = new Outbox(storage, getAccountPrefix(userId, 'outbox/'))
     this.reader = new RecordReader(this.cache, this.outbox, userId)
+    this.summaries = new SummaryCache(storage, getAccountPrefix(userId, 'summaries/'))
     this.outbox.edits.subscribe((edits, previousEdits) => {
       const changedEdits = [
         ...edits.filter((edit) => !previousEdits.includes(edit)),
@@ -57,6 +60,13 @@ export class Replica {
   storeRow<Type extends RecordType>(recordType: Type, row: Row<Type>): Promise<void> {
     return this.write(async () => {
       if (this.cursors.getPosition(row.household_id)) await this.putRows({ [recordType]: [row] })
+    })
+  }
+
+  storeSummary(reference: SummaryReference, summary: Summary): Promise<void> {
+    return this.write(async () => {
+      if (!this.cursors.getPosition(reference.householdId)) return
+      await this.summaries.putSummary(reference, summary)
     })
   }
 
@@ -89,6 +99,7 @@ export class Replica {
       for (const householdId of knownIds.filter((id) => !householdIds.includes(id))) {
         await this.cursors.updatePosition(householdId, INITIAL_POSITION)
         await this.deleteRows(householdId)
+        await this.summaries.deleteHousehold(householdId)
         await this.fileCache.deleteHousehold(householdId)
         await this.cursors.deletePosition(householdId)
       }

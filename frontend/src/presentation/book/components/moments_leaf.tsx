@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import type { ThemeCode } from '@/domain/book_access'
-import { getStampDate, type EarnedSlot } from '@/domain/stamp_album'
+import type { Stamp } from '@/domain/records'
+import { getStampDate } from '@/domain/stamp_album'
 import { useFormatters, useLanguage } from '@/i18n/use_formatters'
+import { useCatalog } from '@/sync/hooks/use_account'
 import { bookThemes } from '@/theme/book_themes'
 import { spacing } from '@/theme/tokens'
 
@@ -16,20 +18,25 @@ const STAMP_SIZE = 64
 
 interface MomentsLeafProps {
   theme: ThemeCode
-  moments: EarnedSlot[]
+  moments: Stamp[]
 }
 
 export function MomentsLeaf({ theme, moments }: MomentsLeafProps): ReactNode {
   const { t } = useTranslation('book')
   const language = useLanguage()
   const { formatDate } = useFormatters()
+  const definitions = useCatalog().stamps
+  const rows = moments.flatMap((stamp) => {
+    const definition = definitions.find(({ code }) => code === stamp.code)
+    return definition ? [{ definition, stamp }] : []
+  })
   const { ink, secondaryInk, line } = bookThemes[theme]
 
   return (
     <BookLeaf theme={theme} title={t('moments.title')}>
       <View style={styles.timeline}>
         <View style={[styles.line, { backgroundColor: line }]} />
-        {moments.map(({ definition, stamp }) => (
+        {rows.map(({ definition, stamp }) => (
           <View key={definition.code} style={styles.moment}>
             <StampArtwork definition={definition} size={STAMP_SIZE} />
             <View style={styles.texts}>

@@ -3,10 +3,8 @@ import { useTranslation } from 'react-i18next'
 import { useWindowDimensions } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { sortByDate } from '@/domain/record_order'
-import type { Pet } from '@/domain/records'
+import type { Book, Pet } from '@/domain/records'
 import { splitIntoChunks } from '@/domain/split_into_chunks'
-import { listMoments } from '@/domain/stamp_album'
 import { useCanRecord } from '@/sync/hooks/use_household'
 import { bookThemes } from '@/theme/book_themes'
 
@@ -34,14 +32,15 @@ const STAMP_CAPTION_HEIGHT = 76
 
 interface PetBookProps {
   pet: Pet
+  book: Book
 }
 
-export function PetBook({ pet }: PetBookProps): ReactNode {
+export function PetBook({ pet, book }: PetBookProps): ReactNode {
   const { t } = useTranslation('stamps')
   const { width, height, fontScale } = useWindowDimensions()
   const insets = useSafeAreaInsets()
   const { columnCount, stampSize } = useStampGridLayout()
-  const { album, records, state } = useStampAlbum(pet)
+  const { album, state } = useStampAlbum(pet)
   const { appearance } = useBookAccess()
   const { completeStep } = useGuideProgress()
   const canClaim = useCanRecord(pet)
@@ -56,13 +55,13 @@ export function PetBook({ pet }: PetBookProps): ReactNode {
     Math.max(2, Math.floor(contentHeight / rowHeight))
   const listRowCount = countRows(LIST_ROW_HEIGHT * fontScale)
   const stampRowCount = countRows(stampSize + STAMP_CAPTION_HEIGHT * fontScale)
-  const vaccines = sortByDate(records.vaccines, (vaccine) => vaccine.given_on)
+  const { vaccines } = book
   const coverWidth = Math.min(width - RESERVED_WIDTH, contentHeight * 0.75)
 
   const pages = [
     <BookCover key="cover" pet={pet} appearance={appearance} width={coverWidth} />,
     <StoryLeaf key="story" pet={pet} appearance={appearance} />,
-    ...splitIntoChunks(listMoments(album), listRowCount).map((moments, index) => (
+    ...splitIntoChunks(book.moments, listRowCount).map((moments, index) => (
       <MomentsLeaf key={`moments/${index}`} theme={theme} moments={moments} />
     )),
     ...(vaccines.length > 0 ? splitIntoChunks(vaccines, listRowCount) : [[]]).map((rows, index) => (
@@ -73,7 +72,7 @@ export function PetBook({ pet }: PetBookProps): ReactNode {
         rowCount={listRowCount}
       />
     )),
-    <WeightLeaf key="weights" theme={theme} pet={pet} weights={records.weights} />,
+    <WeightLeaf key="weights" theme={theme} pet={pet} weights={book.weights} />,
     ...splitIntoChunks(album.slots, columnCount * stampRowCount).map((slots, index) => (
       <BookLeaf
         key={`stamps/${index}`}

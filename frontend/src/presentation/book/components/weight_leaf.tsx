@@ -1,10 +1,9 @@
-import { useMemo, useState, type ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import type { ThemeCode } from '@/domain/book_access'
 import type { Pet, Weight } from '@/domain/records'
-import { sortWeights } from '@/domain/weight'
 import { useFormatters } from '@/i18n/use_formatters'
 import { bookThemes } from '@/theme/book_themes'
 import { colors, shadows, spacing } from '@/theme/tokens'
@@ -18,15 +17,15 @@ import { LeafMessage } from './leaf_message'
 interface WeightLeafProps {
   theme: ThemeCode
   pet: Pet
+  /** Oldest first. */
   weights: Weight[]
 }
 
 export function WeightLeaf({ theme: themeCode, pet, weights }: WeightLeafProps): ReactNode {
   const { t } = useTranslation('book')
   const formatters = useFormatters()
-  const sortedWeights = useMemo(() => sortWeights(weights), [weights])
   const [selectedId, setSelectedId] = useState<string | null>(null)
-  const selected = sortedWeights.find(({ id }) => id === selectedId) ?? sortedWeights.at(-1)
+  const selected = weights.find(({ id }) => id === selectedId) ?? weights.at(-1)
   const theme = bookThemes[themeCode]
 
   return (
@@ -43,7 +42,7 @@ export function WeightLeaf({ theme: themeCode, pet, weights }: WeightLeafProps):
             </AppText>
             <WeightChart
               species={pet.species}
-              weights={sortedWeights}
+              weights={weights}
               selected={selected}
               onSelect={({ id }) => setSelectedId(id)}
             />

@@ -1,17 +1,14 @@
 import Palette from 'lucide-react-native/icons/palette'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
 
 import { useHousehold, usePet } from '@/sync/hooks/use_household'
-import { spacing } from '@/theme/tokens'
 
 import { Page } from '../../components/page'
-import { useBottomInset } from '../../components/use_bottom_inset'
 import type { PageProps } from '../../navigation/screen_definition'
 import { MissingRecordPage } from '../../records/pages/missing_record_page'
+import { DownloadedBook } from '../components/downloaded_book'
 import { LockedBook } from '../components/locked_book'
-import { PetBook } from '../components/pet_book'
 import { useBookAccess } from '../use_book_access'
 
 export function BookPage({ route, navigation }: PageProps<'Book'>): ReactNode {
@@ -20,7 +17,6 @@ export function BookPage({ route, navigation }: PageProps<'Book'>): ReactNode {
   const pet = usePet(petId)
   const { isOwner } = useHousehold()
   const { canOpenBook } = useBookAccess()
-  const bottomInset = useBottomInset()
   if (!pet) return <MissingRecordPage />
 
   const title = t('title', { name: pet.name })
@@ -38,11 +34,7 @@ export function BookPage({ route, navigation }: PageProps<'Book'>): ReactNode {
   }
   return (
     <Page title={title} body="fixed" actions={isOwner ? [decorateAction] : []}>
-      <View style={[styles.body, { paddingBottom: bottomInset + spacing.sm }]}>
-        <PetBook pet={pet} />
-      </View>
+      <DownloadedBook pet={pet} />
     </Page>
   )
 }
-
-const styles = StyleSheet.create({ body: { flex: 1, padding: spacing.lg } })

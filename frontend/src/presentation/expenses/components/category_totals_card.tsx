@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { listTotalsBy, sumAmounts } from '@/domain/expense_totals'
-import type { Expense } from '@/domain/records'
+import { listCategoryTotals, sumAmounts } from '@/domain/expense_totals'
+import type { MonthlyTotal } from '@/domain/records'
 import { BAR_MAXIMUM_FONT_SCALE, tones } from '@/theme/tokens'
 
 import { DonutChart } from '../../charts/donut_chart'
@@ -13,13 +13,13 @@ import { CATEGORY_APPEARANCES } from '../expense_categories'
 import { TotalRow } from './total_row'
 
 interface CategoryTotalsCardProps {
-  expenses: Expense[]
+  totals: MonthlyTotal[]
 }
 
-export function CategoryTotalsCard({ expenses }: CategoryTotalsCardProps): ReactNode {
+export function CategoryTotalsCard({ totals }: CategoryTotalsCardProps): ReactNode {
   const { t } = useTranslation('expenses')
-  const periodAmountCop = sumAmounts(expenses)
-  const slices = listTotalsBy(expenses, 'category').map(({ key, amountCop }) => ({
+  const periodAmountCop = sumAmounts(totals)
+  const slices = listCategoryTotals(totals).map(({ key, amountCop }) => ({
     category: key,
     amountCop,
     name: t(`categories.${key}`),

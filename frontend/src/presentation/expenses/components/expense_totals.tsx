@@ -7,44 +7,51 @@ import {
   type Period,
   type PeriodUnit
 } from '@/domain/expense_totals'
-import type { Expense } from '@/domain/records'
 import { usePets } from '@/sync/hooks/use_household'
+import { useExpenseTotals } from '@/sync/hooks/use_summaries'
 
 import { ChipGroup } from '../../components/chip_group'
 import { EmptyState } from '../../components/empty_state'
 import { SegmentedControl } from '../../components/segmented_control'
 import { useToday } from '../../components/use_now'
+import { LoadBoundary } from '../../errors/load_boundary'
 import { CategoryTotalsCard } from './category_totals_card'
+import { OutdatedTotalsNote } from './outdated_totals_note'
 import { PeriodChartCard } from './period_chart_card'
 import { PetTotalsCard } from './pet_totals_card'
 
 const UNITS: PeriodUnit[] = ['month', 'year']
 
 interface ExpenseTotalsProps {
-  expenses: Expense[]
   initialPetId?: string
   initialPeriod?: Period
 }
 
 /** One period's totals by category and by pet, for the household or for one pet. */
 export function ExpenseTotals({
-  expenses,
   initialPetId,
   initialPeriod = CURRENT_MONTH
 }: ExpenseTotalsProps): ReactNode {
   const { t } = useTranslation('expenses')
   const today = useToday()
-  const pets = usePets().filter((pet) => expenses.some(({ pet_id }) => pet_id === pet.id))
+  const summary = useExpenseTotals()
+  const totals = summary.body ?? []
+  const petIdsWithExpenses = new Set(totals.map((total) => total.pet_id))
+  const pets = usePets().filter(({ id }) => petIdsWithExpenses.has(id))
   const [chosenPetId, setChosenPetId] = useState(initialPetId)
   const [period, setPeriod] = useState(initialPeriod)
   const petId = pets.find(({ id }) => id === chosenPetId)?.id
-  const petExpenses = petId ? expenses.filter(({ pet_id }) => pet_id === petId) : expenses
-  const periodExpenses = filterByPeriod(petExpenses, period, today)
+  const petTotals = petId ? totals.filter((total) => total.pet_id === petId) : totals
+  const periodTotals = filterByPeriod(petTotals, period, today)
   const hasSeveralPets = pets.length > 1
+  const note = <OutdatedTotalsNote petId={petId} isUnconfirmed={summary.isUnconfirmed} />
 
-  if (expenses.length === 0) {
+  if (totals.length === 0) {
     return (
-      <EmptyState illustration="expenses" title={t('empty.title')} message={t('totals.empty')} />
+      <LoadBoundary state={summary}>
+        {note}
+        <EmptyState illustration="expenses" title={t('empty.title')} message={t('totals.empty')} />
+      </LoadBoundary>
     )
   }
 
@@ -62,7 +69,8 @@ export function ExpenseTotals({
           onSelect={setChosenPetId}
         />
       )}
-      <PeriodChartCard expenses={petExpenses} period={period} onChange={setPeriod}>
+      <PeriodChartCard totals={petTotals} period={period} onChange={setPeriod}>
+        {note}
         <SegmentedControl
           label={t('totals.unit')}
           options={UNITS.map((value) => ({ value, label: t(`totals.units.${value}`) }))}
@@ -70,10 +78,10 @@ export function ExpenseTotals({
           onChange={(unit) => setPeriod({ unit, offset: 0 })}
         />
       </PeriodChartCard>
-      {periodExpenses.length > 0 && (
+      {periodTotals.length > 0 && (
         <>
-          <CategoryTotalsCard expenses={periodExpenses} />
-          {hasSeveralPets && !petId && <PetTotalsCard expenses={periodExpenses} pets={pets} />}
+          <CategoryTotalsCard totals={periodTotals} />
+          {hasSeveralPets && !petId && <PetTotalsCard totals={periodTotals} pets={pets} />}
         </>
       )}
     </>

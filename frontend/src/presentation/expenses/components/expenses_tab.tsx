@@ -1,28 +1,23 @@
-import { useMemo, useState, type ReactNode } from 'react'
+import { useMemo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { CURRENT_MONTH } from '@/domain/expense_totals'
 import { sortByDate } from '@/domain/record_order'
 import { usePlan } from '@/sync/hooks/use_plan'
 import { useRecords } from '@/sync/hooks/use_records'
 
-import { Button } from '../../components/button'
 import { EmptyState } from '../../components/empty_state'
 import { SectionHeader } from '../../components/section_header'
-import { useAppNavigation } from '../../navigation/use_app_navigation'
 import { RecordTabList } from '../../records/components/record_tab_list'
 import type { RecordTabProps } from '../../records/record_views'
 import { ExpenseRow } from './expense_row'
-import { PeriodChartCard } from './period_chart_card'
+import { PetChartCard } from './pet_chart_card'
 import { TotalsLink } from './totals_link'
 
 export function ExpensesTab({ pet }: RecordTabProps): ReactNode {
   const { t } = useTranslation('expenses')
-  const navigation = useAppNavigation()
   const hasTotals = usePlan().features.includes('expense_totals')
   const expenses = useRecords('expenses', { petId: pet.id })
   const items = useMemo(() => sortByDate(expenses.rows, ({ on }) => on).reverse(), [expenses.rows])
-  const [period, setPeriod] = useState(CURRENT_MONTH)
 
   return (
     <RecordTabList
@@ -35,18 +30,7 @@ export function ExpensesTab({ pet }: RecordTabProps): ReactNode {
       header={
         items.length > 0 && (
           <>
-            {hasTotals ? (
-              <PeriodChartCard expenses={items} period={period} onChange={setPeriod}>
-                <Button
-                  variant="tinted"
-                  size="small"
-                  label={t('totals.open')}
-                  onPress={() => navigation.navigate('ExpenseTotals', { petId: pet.id, period })}
-                />
-              </PeriodChartCard>
-            ) : (
-              <TotalsLink />
-            )}
+            {hasTotals ? <PetChartCard petId={pet.id} /> : <TotalsLink />}
             <SectionHeader title={t('history')} detail={t('count', { count: items.length })} />
           </>
         )

@@ -5,13 +5,14 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import {
+  countExpenses,
   filterByPeriod,
   getPeriodStart,
   listPeriodTotals,
   sumAmounts,
   type Period
 } from '@/domain/expense_totals'
-import type { Expense } from '@/domain/records'
+import type { MonthlyTotal } from '@/domain/records'
 import { capitalizeText } from '@/i18n/formatters'
 import { useFormatters } from '@/i18n/use_formatters'
 import { spacing } from '@/theme/tokens'
@@ -23,7 +24,7 @@ import { IconButton } from '../../components/icon_button'
 import { useToday } from '../../components/use_now'
 
 interface PeriodChartCardProps {
-  expenses: Expense[]
+  totals: MonthlyTotal[]
   period: Period
   onChange(period: Period): void
   /** Shown under the chart. */
@@ -32,7 +33,7 @@ interface PeriodChartCardProps {
 
 /** The total of `period`, over a bar for it and for each of its neighbours. */
 export function PeriodChartCard({
-  expenses,
+  totals,
   period,
   onChange,
   children
@@ -41,7 +42,7 @@ export function PeriodChartCard({
   const { formatCop, formatDate, formatDecimal } = useFormatters()
   const today = useToday()
   const periodStart = getPeriodStart(period, today)
-  const periodExpenses = filterByPeriod(expenses, period, today)
+  const periodTotals = filterByPeriod(totals, period, today)
 
   function formatPeriod(value: Period, style: 'monthYear' | 'shortMonth'): string {
     const start = getPeriodStart(value, today)
@@ -60,14 +61,14 @@ export function PeriodChartCard({
         <View accessible aria-live="polite" style={styles.total}>
           <AppText variant="caption">{formatPeriod(period, 'monthYear')}</AppText>
           <AppText variant="title" testID="period-total">
-            {formatCop(sumAmounts(periodExpenses))}
+            {formatCop(sumAmounts(periodTotals))}
           </AppText>
-          <AppText variant="caption">{t('count', { count: periodExpenses.length })}</AppText>
+          <AppText variant="caption">{t('count', { count: countExpenses(periodTotals) })}</AppText>
         </View>
         <IconButton
           icon={ChevronLeft}
           label={t(`totals.previous.${period.unit}`)}
-          isDisabled={!expenses.some(({ on }) => on < periodStart)}
+          isDisabled={!totals.some(({ month }) => month < periodStart)}
           onPress={() => onChange({ ...period, offset: period.offset + 1 })}
         />
         <IconButton
@@ -80,7 +81,7 @@ export function PeriodChartCard({
       <View style={styles.chart}>
         <BarChart
           label={t(`totals.units.${period.unit}`)}
-          bars={listPeriodTotals(expenses, period, today).map(({ key, amountCop }) => ({
+          bars={listPeriodTotals(totals, period, today).map(({ key, amountCop }) => ({
             value: amountCop,
             valueText: amountCop > 0 ? abbreviateAmount(amountCop) : '',
             axisText: formatPeriod(key, 'shortMonth'),

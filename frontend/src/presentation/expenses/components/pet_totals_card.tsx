@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { listTotalsBy, sumAmounts } from '@/domain/expense_totals'
-import type { Expense, Pet } from '@/domain/records'
+import { listPetTotals, sumAmounts } from '@/domain/expense_totals'
+import type { MonthlyTotal, Pet } from '@/domain/records'
 import { colors } from '@/theme/tokens'
 
 import { AppText } from '../../components/app_text'
@@ -11,20 +11,20 @@ import { PetPhoto } from '../../records/components/pet_photo'
 import { TotalRow } from './total_row'
 
 interface PetTotalsCardProps {
-  expenses: Expense[]
+  totals: MonthlyTotal[]
   pets: Pet[]
 }
 
-export function PetTotalsCard({ expenses, pets }: PetTotalsCardProps): ReactNode {
+export function PetTotalsCard({ totals, pets }: PetTotalsCardProps): ReactNode {
   const { t } = useTranslation('expenses')
-  const periodAmountCop = sumAmounts(expenses)
+  const periodAmountCop = sumAmounts(totals)
 
   return (
     <Card>
       <AppText variant="section" role="heading">
         {t('totals.byPet')}
       </AppText>
-      {listTotalsBy(expenses, 'pet_id').map(({ key, amountCop }) => {
+      {listPetTotals(totals).map(({ key, amountCop }) => {
         const pet = pets.find(({ id }) => id === key)
         return (
           pet && (

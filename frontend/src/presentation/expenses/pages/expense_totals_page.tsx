@@ -2,35 +2,24 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useSyncNow } from '@/sync/hooks/use_account'
-import { useHousehold } from '@/sync/hooks/use_household'
 import { usePlan } from '@/sync/hooks/use_plan'
-import { useRecords } from '@/sync/hooks/use_records'
 
 import { LockedState } from '../../components/locked_state'
 import { Page } from '../../components/page'
-import { LoadBoundary } from '../../errors/load_boundary'
 import type { PageProps } from '../../navigation/screen_definition'
 import { useUpgradePrompt } from '../../plans/use_upgrade_prompt'
 import { ExpenseTotals } from '../components/expense_totals'
 
 export function ExpenseTotalsPage({ route }: PageProps<'ExpenseTotals'>): ReactNode {
   const { t } = useTranslation('expenses')
-  const { household } = useHousehold()
   const hasTotals = usePlan().features.includes('expense_totals')
-  const expenses = useRecords('expenses', { householdId: household.id })
   const syncNow = useSyncNow()
   const { checkFeature } = useUpgradePrompt()
 
   return (
     <Page title={t('totals.title')} onRefresh={syncNow}>
       {hasTotals ? (
-        <LoadBoundary state={expenses}>
-          <ExpenseTotals
-            expenses={expenses.rows}
-            initialPetId={route.params.petId}
-            initialPeriod={route.params.period}
-          />
-        </LoadBoundary>
+        <ExpenseTotals initialPetId={route.params.petId} initialPeriod={route.params.period} />
       ) : (
         <LockedState
           title={t('locked.title')}

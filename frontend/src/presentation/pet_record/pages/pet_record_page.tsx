@@ -13,6 +13,7 @@ import { MissingRecordPage } from '../../records/pages/missing_record_page'
 import { VIEWS_BY_TYPE } from '../../records/views_by_type'
 import { StampsTab } from '../../stamps/components/stamps_tab'
 import { PetRecordHeader } from '../components/pet_record_header'
+import { SummaryPrefetch } from '../components/summary_prefetch'
 
 /** Past this scroll offset the header's name is out of view, so the bar shows it. */
 const NAME_HIDDEN_OFFSET = 48
@@ -64,6 +65,7 @@ export function PetRecordPage({ route, navigation }: PageProps<'PetRecord'>): Re
       <PetRecordHeaderContext value={{ content, onScroll }}>
         <Tab key={petId} pet={pet} />
       </PetRecordHeaderContext>
+      <SummaryPrefetch pet={pet} />
     </Page>
   )
 }
