@@ -10,3 +10,10 @@ export function getPlan(catalog: Pick<Catalog, 'plans'>, household: Pick<Househo
   if (!plan) throw new Error(`The catalog has no plan with code=${household.plan}`)
   return plan
 }
+
+export function findLowestPlanWithFeature(
+  catalog: Pick<Catalog, 'plans'>,
+  featureName: FeatureName
+): Plan | undefined {
+  return catalog.plans.find(({ features }) => features.includes(featureName))
+}

@@ -164,6 +164,14 @@ describe('book', () => {
     expect(await screen.findByRole('button', { name: 'See plans' })).toBeOnTheScreen()
   })
 
+  it('names the plan that unlocks it, and whom a viewer should ask', async () => {
+    const { press } = await openStampsTab({ role: 'viewer' })
+
+    await press('Open book')
+
+    expect(await screen.findByText(/with the Standard plan.*Ask Andrés/)).toBeOnTheScreen()
+  })
+
   it("is locked when the server refuses it, whatever the phone's clock says", async () => {
     const { press, server } = await openHome({ now: DURING_GIFT })
     const refusal = { code: 'plan_limit_reached', message: 'The Free plan lacks the book.' }

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
-import type { Pet, Vaccine } from '@/domain/records'
+import type { Pet, Role, Vaccine } from '@/domain/records'
 
 import { renderApp } from '../support/render_app'
 import { buildPet, buildVaccine, SAMPLE_PET_ID } from '../support/row_builders'
@@ -11,9 +11,13 @@ const OVERDUE_RABIES = {
   suggested_next: '2027-01-07'
 }
 
-async function openVaccinesTab(petFields: Partial<Pet> = {}, vaccines: Vaccine[] = []) {
+async function openVaccinesTab(
+  petFields: Partial<Pet> = {},
+  vaccines: Vaccine[] = [],
+  role: Role = 'owner'
+) {
   const pets = [buildPet({ id: SAMPLE_PET_ID, ...petFields })]
-  const app = await renderApp({ rows: { pets, vaccines } })
+  const app = await renderApp({ role, rows: { pets, vaccines } })
   const press = async (name: string | RegExp, role = 'button') =>
     app.user.press(await screen.findByRole(role, { name }))
   await app.user.press(await screen.findByTestId('pet-card'))
@@ -99,6 +103,22 @@ test("a refused vaccine shows the server's message", async () => {
   await press(/Not saved/)
 
   expect(await screen.findByText('Viewers cannot log.')).toBeOnTheScreen()
+})
+
+test('a recorder is told whom to ask when the plan refuses a queued edit', async () => {
+  const { press, server } = await openVaccinesTab({}, [], 'recorder')
+  server.refuseRequests('post', '/vaccines', 403, {
+    code: 'plan_limit_reached',
+    message: 'The plan is full.',
+    details: { required_plan: 'standard' }
+  })
+
+  await press('Log vaccine')
+  await press('Rabies', 'checkbox')
+  await press('Save vaccine')
+  await press(/Not saved/)
+
+  expect(await screen.findByText(/The plan is full. Ask Andrés/)).toBeOnTheScreen()
 })
 
 test('a full storage keeps the form open and says why', async () => {

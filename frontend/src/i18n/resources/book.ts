@@ -47,7 +47,7 @@ export const book = defineTranslations({
     locked: {
       title: 'Su historia, hecha libro',
       message:
-        'El libro reúne su historia, su carné de vacunas, su curva de peso y sus sellos. Viene con los planes de pago; los sellos son gratis siempre.'
+        'El libro reúne su historia, su carné de vacunas, su curva de peso y sus sellos. Viene desde el plan {{plan}}; los sellos son gratis siempre.'
     },
     appearance: {
       title: 'Decoración y tema',
@@ -116,7 +116,7 @@ export const book = defineTranslations({
     locked: {
       title: 'Their story, as a book',
       message:
-        'The book gathers the story, the vaccination card, the weight curve and the stamps. It comes with the paid plans; stamps are always free.'
+        'The book gathers the story, the vaccination card, the weight curve and the stamps. It comes with the {{plan}} plan and above; stamps are always free.'
     },
     appearance: {
       title: 'Decoration and theme',

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { ApiError } from '@/api/api_error'
-import type { FeatureName, LimitName } from '@/domain/plans'
+import { findLowestPlanWithFeature, type FeatureName, type LimitName } from '@/domain/plans'
 import { useLanguage } from '@/i18n/use_formatters'
 import { useCatalog } from '@/sync/hooks/use_account'
 import { useHousehold } from '@/sync/hooks/use_household'
@@ -60,7 +60,7 @@ export function useUpgradePrompt(): UpgradePrompt {
 
     async checkFeature(featureName) {
       if (plan.features.includes(featureName)) return true
-      const requiredPlan = plans.find(({ features }) => features.includes(featureName))
+      const requiredPlan = findLowestPlanWithFeature({ plans }, featureName)
       const reason = t('upgrade.planIncludes', {
         plan: requiredPlan?.name[language],
         feature: t(`features.${featureName}`)

@@ -3,7 +3,10 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
+import { findLowestPlanWithFeature } from '@/domain/plans'
 import type { Pet } from '@/domain/records'
+import { useLanguage } from '@/i18n/use_formatters'
+import { useCatalog } from '@/sync/hooks/use_account'
 import { useHousehold } from '@/sync/hooks/use_household'
 import { colors, spacing } from '@/theme/tokens'
 
@@ -20,6 +23,8 @@ interface LockedBookProps {
 
 export function LockedBook({ pet }: LockedBookProps): ReactNode {
   const { t } = useTranslation(['book', 'common', 'plans'])
+  const language = useLanguage()
+  const requiredPlan = findLowestPlanWithFeature(useCatalog(), 'book')
   const navigation = useAppNavigation()
   const { household, isOwner } = useHousehold()
   const { appearance } = useBookAccess()
@@ -32,7 +37,7 @@ export function LockedBook({ pet }: LockedBookProps): ReactNode {
         {t('locked.title')}
       </AppText>
       <AppText color={colors.textSecondary} align="center">
-        {t('locked.message')}
+        {t('locked.message', { plan: requiredPlan?.name[language] })}
         {!isOwner && ` ${t('plans:upgrade.askOwner', { name: ownerName })}`}
       </AppText>
       {isOwner && (

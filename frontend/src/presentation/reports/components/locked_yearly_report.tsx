@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { findLowestPlanWithFeature } from '@/domain/plans'
 import { useLanguage } from '@/i18n/use_formatters'
 import { useCatalog } from '@/sync/hooks/use_account'
 import { useHousehold } from '@/sync/hooks/use_household'
@@ -15,7 +16,7 @@ export function LockedYearlyReport(): ReactNode {
   const navigation = useAppNavigation()
   const { household, isOwner } = useHousehold()
   const ownerName = useMemberName()(household.owner_id)
-  const requiredPlan = useCatalog().plans.find(({ features }) => features.includes('yearly_report'))
+  const requiredPlan = findLowestPlanWithFeature(useCatalog(), 'yearly_report')
   const sentences = [
     t('yearly.message'),
     t('yearly.locked', { plan: requiredPlan?.name[language] }),

@@ -13,7 +13,7 @@ import { Badge } from '../../components/badge'
 import { Card } from '../../components/card'
 import { IconTile } from '../../components/icon_tile'
 import { isLoggedType, RECORD_KINDS } from '../../records/record_kinds'
-import { describeRejection } from '../describe_rejection'
+import { useRejectionText } from '../use_rejection_text'
 import { RejectedEditActions } from './rejected_edit_actions'
 
 const DEFAULT_KIND = { icon: CloudUpload, tone: 'primary' } as const
@@ -25,6 +25,7 @@ interface PendingEditCardProps {
 export function PendingEditCard({ edit }: PendingEditCardProps): ReactNode {
   const { t } = useTranslation(['sync', 'records'])
   const { formatDateTime } = useFormatters()
+  const rejectionText = useRejectionText(edit)
   const pet = useRecords('pets').rows.find(({ id }) => id === edit.petId)
   const title = [t(`records:types.${edit.recordType}.name`), edit.label, pet?.name]
   const kind = isLoggedType(edit.recordType) ? RECORD_KINDS[edit.recordType] : DEFAULT_KIND
@@ -47,7 +48,7 @@ export function PendingEditCard({ edit }: PendingEditCardProps): ReactNode {
       {edit.rejection && (
         <>
           <AppText variant="body" color={colors.danger}>
-            {describeRejection(edit.rejection)}
+            {rejectionText}
           </AppText>
           <RejectedEditActions edit={edit} />
         </>

@@ -55,7 +55,7 @@ export function RejectedEditActions({ edit }: RejectedEditActionsProps): ReactNo
   })
   const fixLabels: Record<string, string | undefined> = {
     ...Object.fromEntries(FIXABLE_CODES.map((code) => [code, t('outbox.fix')])),
-    plan_limit_reached: t('common:actions.seePlans')
+    plan_limit_reached: access?.isOwner ? t('common:actions.seePlans') : undefined
   }
   const fixLabel = access?.canRecord && rejection && fixLabels[rejection.code]
   const retryLabel =

@@ -5,7 +5,7 @@ import { useRecordEdit } from '@/sync/hooks/use_outbox'
 
 import { Banner } from '../../components/banner'
 import { useAppNavigation } from '../../navigation/use_app_navigation'
-import { describeRejection } from '../describe_rejection'
+import { useRejectionText } from '../use_rejection_text'
 
 interface RejectedEditBannerProps {
   recordId: string | undefined
@@ -19,15 +19,15 @@ export function RejectedEditBanner({
 }: RejectedEditBannerProps): ReactNode {
   const { t } = useTranslation('sync')
   const navigation = useAppNavigation()
-  const rejection = useRecordEdit(recordId)?.rejection
-  if (!rejection) return null
+  const rejectionText = useRejectionText(useRecordEdit(recordId))
+  if (!rejectionText) return null
 
   const action = { label: t('review'), onPress: () => navigation.navigate('PendingEdits') }
   return (
     <Banner
       tone="danger"
       title={t('rejected.title', { count: 1 })}
-      message={describeRejection(rejection)}
+      message={rejectionText}
       action={hasAction ? action : undefined}
     />
   )
