@@ -1,6 +1,7 @@
 import { strFromU8, strToU8, zipSync } from 'fflate'
 
 import type { FileStore } from '@/platform/file_store'
+import { throwStorageError } from '@/platform/storage_error'
 import type { ZipArchiver } from '@/platform/zip_archiver'
 
 import { createMultipartRequest, type HttpTransport } from './http_transport'
@@ -76,7 +77,7 @@ export function createFakeFiles(
     async download(path, { url, headers, onProgress }) {
       const { status, body } = await sendRequest({ method: 'GET', url, headers })
       if (status !== 200) return { status, body: strFromU8(body) }
-      await writeBytes(path, body)
+      await writeBytes(path, body).catch(throwStorageError)
       onProgress?.(1)
       return { status, body: '' }
     },

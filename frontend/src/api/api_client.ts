@@ -2,6 +2,7 @@ import axios, { type AxiosInstance, type AxiosRequestConfig, type AxiosResponse 
 
 import type { Schemas } from '@/domain/records'
 import type { TransferRequest, TransferResponse } from '@/platform/file_store'
+import { StorageError } from '@/platform/storage_error'
 
 import { ApiError, createResponseError, type ErrorBody } from './api_error'
 import type { HttpMethod, PathWithMethod, RequestOptions, ResponseBody } from './operation_types'
@@ -27,7 +28,7 @@ interface RawResponse {
   data: unknown
 }
 
-/** The app's one HTTP client. Every failure rejects with `ApiError`. */
+/** The app's one HTTP client. A failure rejects with `ApiError`, unless the storage caused it. */
 export class ApiClient {
   private readonly http: AxiosInstance
   private pendingRefresh: Promise<void> | null = null
@@ -115,7 +116,8 @@ export class ApiClient {
       const response = await sendRequest()
       this.options.onReachabilityChange(true)
       return response
-    } catch {
+    } catch (error) {
+      if (error instanceof StorageError) throw error
       this.options.onReachabilityChange(false)
       throw new ApiError(null, null)
     }

@@ -37,6 +37,9 @@ export interface FileStore {
   deleteTemporaryFiles(): Promise<void>
   /** Sends a multipart POST. Rejects only when no HTTP response arrives. */
   upload(path: string, request: UploadRequest): Promise<TransferResponse>
-  /** Creates `path` only for a complete 200 response. Rejects only when no response arrives. */
+  /**
+   * Creates `path` only for a complete 200 response. Rejects with `StorageError` when the response
+   * cannot be written, and with another error when it does not arrive.
+   */
   download(path: string, request: TransferRequest): Promise<TransferResponse>
 }

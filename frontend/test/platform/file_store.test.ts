@@ -1,6 +1,7 @@
 import { File, Paths } from 'expo-file-system'
 
 import type { FileStore } from '@/platform/file_store'
+import { StorageError } from '@/platform/storage_error'
 
 import type { HttpTransport } from '../../dev/fakes/http_transport'
 import { createHeadlessDevice } from '../fakes/headless_device'
@@ -118,5 +119,37 @@ describe('native downloads', () => {
     const download = createMockedFileStore(sendRequest).download('a.pdf', REQUEST)
     jest.advanceTimersByTime(60_000)
     await expect(download).rejects.toThrow('canceled')
+  })
+})
+
+describe('a native download onto a full disk', () => {
+  let write: jest.SpyInstance
+  beforeEach(() => {
+    write = jest.spyOn(File.prototype, 'write')
+  })
+  afterEach(() => write.mockRestore())
+
+  test('fails with a storage error when blob-util reports an interruption', async () => {
+    sendRequest.mockImplementation(async () => {
+      write.mockImplementation(() => {
+        throw new Error('ENOSPC')
+      })
+      throw new Error('Download interrupted.')
+    })
+
+    const download = createMockedFileStore(sendRequest).download('a.pdf', REQUEST)
+
+    await expect(download).rejects.toBeInstanceOf(StorageError)
+  })
+
+  test('fails with a storage error when blob-util resolves with a truncated file', async () => {
+    sendRequest.mockImplementation(async () => {
+      write.mockImplementation(() => undefined)
+      return { status: 200, body: new Uint8Array(1000) }
+    })
+    const files = createMockedFileStore(sendRequest)
+
+    await expect(files.download('a.pdf', REQUEST)).rejects.toBeInstanceOf(StorageError)
+    expect(await files.getUri('a.pdf')).toBeNull()
   })
 })

@@ -1,5 +1,6 @@
 import { ApiClient } from '@/api/api_client'
 import type { User } from '@/domain/records'
+import { StorageError } from '@/platform/storage_error'
 
 import { MemoryServer } from '../../dev/memory_server/memory_server'
 import { buildUser } from '../support/row_builders'
@@ -65,6 +66,15 @@ test('a request without a response reports the server as unreachable', async () 
   await expect(api.request('get', '/me')).rejects.toMatchObject({ status: null })
 
   expect(onReachabilityChange).toHaveBeenCalledWith(false)
+})
+
+test('a download that does not fit in the storage is not a connection failure', async () => {
+  const { api, onReachabilityChange } = createClient()
+
+  const transfer = api.transfer('/files/key', () => Promise.reject(new StorageError('ENOSPC')))
+
+  await expect(transfer).rejects.toBeInstanceOf(StorageError)
+  expect(onReachabilityChange).not.toHaveBeenCalled()
 })
 
 test("a refused request is not repeated with the next account's token", async () => {

@@ -1,4 +1,4 @@
-import { StorageError } from '@/sync/storage/storage_error'
+import { StorageError } from '@/platform/storage_error'
 
 import { buildVaccine, SAMPLE_HOUSEHOLD_ID } from '../support/row_builders'
 import { createPet, createVaccine, SERVER_ERROR, setUpEngine } from './engine_fixture'

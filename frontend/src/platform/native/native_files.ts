@@ -1,10 +1,12 @@
 import { randomUUID } from 'expo-crypto'
 import { Directory, File, Paths, UploadType } from 'expo-file-system'
-import ReactNativeBlobUtil from 'react-native-blob-util'
+import ReactNativeBlobUtil, { type ReactNativeBlobUtilResponseInfo } from 'react-native-blob-util'
 
 import type { FileStore, TransferRequest } from '../file_store'
+import { StorageError, throwStorageError } from '../storage_error'
 
 const DOWNLOAD_IDLE_TIMEOUT_MS = 60_000
+const FREE_SPACE_CHECK_BYTES = 256 * 1024
 
 export const SHARE_DIRECTORY_NAME = 'shared'
 
@@ -59,11 +61,15 @@ function writeContent(path: string, content: string | Uint8Array): Promise<void>
 }
 
 /** Uses blob-util because expo-file-system's download hides the status and body of a refusal. */
-async function downloadToFile(destination: File, request: TransferRequest): Promise<number> {
+async function fetchToFile(
+  destination: File,
+  request: TransferRequest
+): Promise<ReactNativeBlobUtilResponseInfo> {
   const task = ReactNativeBlobUtil.config({ path: toSystemPath(destination) }).fetch(
     'GET',
     request.url,
-    request.headers
+    // Without compression, Content-Length is the size of the file.
+    { ...request.headers, 'Accept-Encoding': 'identity' }
   )
   // blob-util sets no read timeout on Android, where a stalled download would never end.
   const startIdleTimer = (): ReturnType<typeof setTimeout> =>
@@ -75,10 +81,35 @@ async function downloadToFile(destination: File, request: TransferRequest): Prom
     if (totalByteCount > 0) request.onProgress?.(receivedByteCount / totalByteCount)
   })
   try {
-    return (await task).info().status
+    return (await task).info()
   } finally {
     clearTimeout(idleTimer)
   }
+}
+
+/** Writes a file, since Android's free space figure includes blocks that an app cannot use. */
+function checkFreeSpace(): Promise<void> {
+  const content = new Uint8Array(FREE_SPACE_CHECK_BYTES)
+  return withTemporaryFile(async (file) => file.write(content)).catch(throwStorageError)
+}
+
+/**
+ * Returns the response's status. blob-util discards write errors: on Android it rejects as for a
+ * lost connection, and on iOS, or for Android's last block, it resolves with a truncated file.
+ */
+async function downloadToFile(destination: File, request: TransferRequest): Promise<number> {
+  const { status, headers } = await fetchToFile(destination, request).catch(
+    async (error: unknown) => {
+      await checkFreeSpace()
+      throw error
+    }
+  )
+  const [, contentLength] =
+    Object.entries(headers).find(([name]) => name.toLowerCase() === 'content-length') ?? []
+  if (destination.size < Number(contentLength ?? 0)) {
+    throw new StorageError(`File size=${destination.size} is below Content-Length=${contentLength}`)
+  }
+  return status
 }
 
 export const nativeFiles: FileStore = {
@@ -137,7 +168,7 @@ export const nativeFiles: FileStore = {
       if (status !== 200) {
         return { status, body: temporaryFile.exists ? await temporaryFile.text() : '' }
       }
-      await moveToDocuments(temporaryFile, path)
+      await moveToDocuments(temporaryFile, path).catch(throwStorageError)
       return { status, body: '' }
     })
 }

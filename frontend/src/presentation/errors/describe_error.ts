@@ -1,6 +1,6 @@
 import { ApiError } from '@/api/api_error'
 import { i18n } from '@/i18n/i18n'
-import { StorageError } from '@/sync/storage/storage_error'
+import { StorageError } from '@/platform/storage_error'
 
 /** Returns what to tell the user about `error`. The server's messages are already translated. */
 export function describeError(error: unknown): string {

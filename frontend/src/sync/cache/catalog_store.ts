@@ -3,9 +3,9 @@ import { createStore } from 'zustand/vanilla'
 import type { ApiClient } from '@/api/api_client'
 import type { Catalog } from '@/domain/records'
 import type { KeyValueStore } from '@/platform/key_value_store'
+import { throwStorageError } from '@/platform/storage_error'
 
 import { createCoalescedTask } from '../coalesced_task'
-import { throwStorageError } from '../storage/storage_error'
 import { CATALOG_KEY, parseStoredJson } from '../storage/storage_keys'
 
 interface StoredCatalog {

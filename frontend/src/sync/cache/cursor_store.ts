@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla'
 
 import type { KeyValueStore } from '@/platform/key_value_store'
+import { throwStorageError } from '@/platform/storage_error'
 
-import { throwStorageError } from '../storage/storage_error'
 import { parseStoredJson } from '../storage/storage_keys'
 
 export interface SyncPosition {

@@ -3,8 +3,7 @@ import { createStore } from 'zustand/vanilla'
 import type { ApiClient } from '@/api/api_client'
 import type { PetDocument, Row } from '@/domain/records'
 import type { FileStore } from '@/platform/file_store'
-
-import { throwStorageError } from '../storage/storage_error'
+import { throwStorageError } from '@/platform/storage_error'
 
 const CONTENT_TYPES = { jpg: 'image/jpeg', pdf: 'application/pdf' }
 

@@ -1,5 +1,6 @@
 import type { RecordType, Row, Schemas } from '@/domain/records'
 import type { KeyValueStore } from '@/platform/key_value_store'
+import { throwStorageError } from '@/platform/storage_error'
 
 import {
   formatPartition,
@@ -9,7 +10,6 @@ import {
   type Partition,
   type RecordFilter
 } from './partition'
-import { throwStorageError } from '../storage/storage_error'
 import { parseStoredJson } from '../storage/storage_keys'
 
 export type RowsByType = Schemas['SyncPage']['changes']

@@ -3,9 +3,9 @@ import { ApiError } from '@/api/api_error'
 import type { RecordType, Row, User } from '@/domain/records'
 import type { FileStore } from '@/platform/file_store'
 import type { ZipArchiver } from '@/platform/zip_archiver'
+import { throwStorageError } from '@/platform/storage_error'
 
 import { getAccountDirectory, getFileReference, type FileReference } from '../cache/file_cache'
-import { throwStorageError } from '../storage/storage_error'
 import type { SyncEngine } from '../sync_engine'
 
 /** Raise it when the layout in docs/export.md changes incompatibly. */

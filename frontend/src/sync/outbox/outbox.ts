@@ -1,9 +1,9 @@
 import { createStore } from 'zustand/vanilla'
 
 import type { KeyValueStore } from '@/platform/key_value_store'
+import { throwStorageError } from '@/platform/storage_error'
 
 import type { OutboxEdit } from './outbox_edit'
-import { throwStorageError } from '../storage/storage_error'
 import { parseStoredJson } from '../storage/storage_keys'
 
 /** The edits that the server has not accepted yet, one storage key each, in send order. */

@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla'
 
 import type { KeyValueStore } from '@/platform/key_value_store'
+import { throwStorageError } from '@/platform/storage_error'
 
-import { throwStorageError } from './storage_error'
 import { parseStoredJson } from './storage_keys'
 
 /** A small JSON value that stays on this phone. Define each one once, at module scope. */

@@ -20,7 +20,7 @@ function createDownloadTask(path: string, sendDownload: () => ReturnType<HttpTra
     sendDownload().then(({ status, body }) => {
       destination.write(body)
       reportProgress?.(body.length, body.length)
-      resolve({ info: () => ({ status }) })
+      resolve({ info: () => ({ status, headers: { 'Content-Length': String(body.length) } }) })
     }, reject)
   })
   return Object.assign(response, {
