@@ -93,6 +93,22 @@ export class FileCache {
     await this.options.files.deletePath(this.getPath(file))
   }
 
+  /** Reads `references` into memory, and returns a function that writes back the deleted ones. */
+  async backUpFiles(references: FileReference[]): Promise<() => Promise<void>> {
+    const { files } = this.options
+    const bytesByPath = new Map<string, Uint8Array>()
+    for (const path of new Set(references.map((file) => this.getPath(file)))) {
+      const uri = await files.getUri(path)
+      if (uri) bytesByPath.set(path, await files.readBytes(uri))
+    }
+    return async () => {
+      for (const [path, bytes] of bytesByPath) {
+        if (this.isClosed || (await files.getUri(path))) continue
+        await files.writeBytes(path, bytes).catch(throwStorageError)
+      }
+    }
+  }
+
   async deleteHousehold(householdId: string): Promise<void> {
     await this.options.files.deletePath(this.getDirectory(householdId))
   }

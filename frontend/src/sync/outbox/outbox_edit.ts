@@ -1,7 +1,7 @@
 import type { ErrorBody } from '@/api/api_error'
-import type { RecordType } from '@/domain/records'
+import type { RecordType, Row } from '@/domain/records'
 
-import type { FileReference } from '../cache/file_cache'
+import { getFileReference, type FileReference } from '../cache/file_cache'
 
 export type EditBody = Record<string, unknown>
 
@@ -23,6 +23,11 @@ export interface OutboxEdit {
   uploads: FileReference[]
   /** The server's refusal. A rejected edit is not sent again until the user acts on it. */
   rejection: ErrorBody | null
+}
+
+/** Returns the file that `edit` gives its record. Unlike `uploads`, it outlasts the upload. */
+export function getEditFile(edit: OutboxEdit): FileReference | null {
+  return getFileReference({ ...edit.body, household_id: edit.householdId } as Row)
 }
 
 /** Returns whether `edit` must wait until `earlierEdit` has been accepted. */

@@ -1,9 +1,9 @@
 import { getPetId, type RecordFields, type RecordType, type Row } from '@/domain/records'
 
 import { createPatchBody } from './edit_body'
-import type { FileCache, FileReference } from '../cache/file_cache'
+import { getFileReference, type FileCache, type FileReference } from '../cache/file_cache'
 import type { Outbox } from './outbox'
-import type { EditBody, OutboxEdit } from './outbox_edit'
+import { getEditFile, type EditBody, type OutboxEdit } from './outbox_edit'
 import { applyEdits } from './overlay'
 import type { RecordCache } from '../cache/record_cache'
 
@@ -77,21 +77,28 @@ export class RecordWriter {
     else if (Object.keys(body).length > 0) await this.outbox.append([edit])
   }
 
+  /** The files of the edits that it discards are deleted at once; Undo holds them in memory. */
   async deleteRecord<Type extends RecordType>(
     recordType: Type,
     row: Row<Type>
   ): Promise<UndoAction> {
     const identity = identifyRecord(recordType, row)
     const [rejectedEdit] = this.listBlockedEdits(row.id)
-    if (rejectedEdit?.operation === 'create') {
-      const unsentEdits = this.listEditsToDiscard(rejectedEdit)
-      await this.outbox.remove(unsentEdits)
-      return () => this.outbox.put(unsentEdits)
-    }
+    const isOnServer = rejectedEdit?.operation !== 'create'
+    const discardedEdits = rejectedEdit ? this.listEditsToDiscard(rejectedEdit) : []
+    const restoreFiles = await this.options.fileCache.backUpFiles(
+      discardedEdits.flatMap((edit) => getEditFile(edit) ?? [])
+    )
 
-    const discardedEdits = rejectedEdit ? [rejectedEdit] : []
-    await this.outbox.append([this.createEdit('delete', identity)], discardedEdits)
-    return () => this.outbox.append([this.createEdit('restore', identity), ...discardedEdits])
+    if (isOnServer) await this.outbox.append([this.createEdit('delete', identity)], discardedEdits)
+    else await this.outbox.remove(discardedEdits)
+    await this.deleteUnusedFiles(discardedEdits)
+
+    return async () => {
+      await restoreFiles()
+      if (!isOnServer) return this.outbox.put(discardedEdits)
+      await this.outbox.append([this.createEdit('restore', identity), ...discardedEdits])
+    }
   }
 
   /** Sends a rejected edit again, restoring its record first if another member deleted it. */
@@ -116,7 +123,7 @@ export class RecordWriter {
   async discardEdit(edit: OutboxEdit): Promise<void> {
     const edits = this.listEditsToDiscard(edit)
     await this.outbox.remove(edits)
-    await this.deleteUnusedUploads(edits)
+    await this.deleteUnusedFiles(edits)
   }
 
   /** Returns the record's rejected edit followed by its later edits, none of which was sent. */
@@ -157,20 +164,30 @@ export class RecordWriter {
       uploads
     }
     await this.outbox.put([mergedEdit], laterEdits)
-    await this.deleteUnusedUploads(blockedEdits)
+    await this.deleteUnusedFiles(blockedEdits)
   }
 
-  private async deleteUnusedUploads(removedEdits: OutboxEdit[]): Promise<void> {
-    for (const file of removedEdits.flatMap((edit) => edit.uploads)) {
-      if (!this.outbox.hasUpload(file.key)) await this.options.fileCache.deleteFile(file)
+  private async deleteUnusedFiles(removedEdits: OutboxEdit[]): Promise<void> {
+    for (const removedEdit of removedEdits) {
+      const file = getEditFile(removedEdit)
+      if (!file) continue
+      // Vaccines that were saved together share one sticker.
+      const rows = (await this.listServerRows(removedEdit)).filter((row) => !row.deleted_at)
+      const usedFiles = [...rows.map(getFileReference), ...this.outbox.listEdits().map(getEditFile)]
+      const isUsed = usedFiles.some((usedFile) => usedFile?.key === file.key)
+      if (!isUsed) await this.options.fileCache.deleteFile(file)
     }
   }
 
   private async findServerRow(identity: RecordIdentity): Promise<Row | undefined> {
-    const { recordType, recordId, householdId, petId } = identity
+    return (await this.listServerRows(identity)).find((row) => row.id === identity.recordId)
+  }
+
+  /** Returns the cached rows of the record's type and pet. */
+  private async listServerRows({ recordType, householdId, petId }: RecordIdentity): Promise<Row[]> {
     const filter = { householdId, petId: petId ?? undefined }
     await this.options.cache.loadRows(recordType, filter)
-    return this.options.cache.peekRows(recordType, filter)?.find((row) => row.id === recordId)
+    return this.options.cache.peekRows(recordType, filter) ?? []
   }
 
   private createEdit(
