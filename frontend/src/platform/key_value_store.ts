@@ -1,4 +1,4 @@
-/** Persistent string storage. AsyncStorage satisfies this interface as it is. */
+/** Persistent string storage, for values of any size. */
 export interface KeyValueStore {
   getAllKeys(): Promise<readonly string[]>
   getItem(key: string): Promise<string | null>
