@@ -1,16 +1,22 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
 import NetInfo from '@react-native-community/netinfo'
 import * as Sentry from '@sentry/react-native'
 import { BackgroundTaskResult } from 'expo-background-task'
 import Constants from 'expo-constants'
 import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY, setItemAsync } from 'expo-secure-store'
 import { defineTask } from 'expo-task-manager'
+import { Platform } from 'react-native'
 
 import { registerBackgroundTask } from '@/platform/native/background_task'
 import { readBuildSettings } from '@/platform/native/build_settings'
 import { nativeSecrets } from '@/platform/native/native_secrets'
+import { nativeStorage } from '@/platform/native/native_storage'
 import { createNetInfoMonitor } from '@/platform/native/net_info_monitor'
 import { startCrashReporter } from '@/platform/native/sentry_crash_reporter'
 
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock')
+)
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock')
 )
@@ -54,6 +60,13 @@ describe('the API address', () => {
   test('is required in a release', () => {
     expect(() => readApiUrl(undefined, {})).toThrow('EXPO_PUBLIC_API_URL is required')
   })
+})
+
+test('a value of 3 MB takes several AsyncStorage keys on Android only', async () => {
+  await nativeStorage.setItem('key', 'a'.repeat(3_000_000))
+
+  expect((await nativeStorage.getItem('key'))?.length).toBe(3_000_000)
+  expect((await AsyncStorage.getAllKeys()).length > 1).toBe(Platform.OS === 'android')
 })
 
 describe('the network monitor', () => {
