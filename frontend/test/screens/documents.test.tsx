@@ -254,6 +254,90 @@ describe('adding', () => {
   })
 })
 
+describe('an unsaved scan', () => {
+  const OFFER_TEXT = 'You have an unsaved scan'
+
+  async function readDraftText({ device }: App): Promise<string | null> {
+    const key = (await device.storage.getAllKeys()).find((name) => name.includes('scan_drafts'))
+    return key ? device.storage.getItem(key) : null
+  }
+
+  async function scanPage() {
+    const app = await renderForm()
+    await press(app, /Choose photos/)
+    await app.user.paste(screen.getByLabelText('Title'), 'X ray')
+    await waitFor(async () => expect(await readDraftText(app)).toContain('X ray'))
+    return app
+  }
+
+  async function reopenAfterRestart() {
+    const app = await scanPage()
+    await app.restart()
+    await openDocumentsTab(app)
+    await press(app, 'Add document')
+    await screen.findByText(OFFER_TEXT)
+    return app
+  }
+
+  test('is continued and saved after a restart, which erases it', async () => {
+    const app = await reopenAfterRestart()
+
+    await press(app, 'Continue')
+    await saveAsLabResult(app)
+
+    await waitFor(() => expect(listDocuments(app)).toMatchObject([{ title: 'X ray' }]))
+    expect(await readDraftText(app)).toBeNull()
+  })
+
+  test('can be discarded after a restart', async () => {
+    const app = await reopenAfterRestart()
+
+    await press(app, 'Discard')
+    await screen.findByText('Discard the scan?')
+    await app.user.press(screen.getAllByRole('button', { name: 'Discard' }).at(-1)!)
+
+    await screen.findByText('Scan document')
+    await waitFor(async () => expect(await app.device.files.listPaths()).toEqual([]))
+  })
+
+  test('is offered again when the form closes without an answer', async () => {
+    const app = await reopenAfterRestart()
+
+    await press(app, 'Close')
+    await press(app, 'Add document')
+
+    expect(await screen.findByText(OFFER_TEXT)).toBeOnTheScreen()
+  })
+
+  test("is erased with the form's discarded changes", async () => {
+    const app = await scanPage()
+
+    await press(app, 'Close')
+    await press(app, 'Discard')
+
+    await waitFor(async () => expect(await readDraftText(app)).toBeNull())
+  })
+
+  test('is kept when a required update closes the form', async () => {
+    const app = await scanPage()
+    app.server.refuseRequests('get', '/sync', 426, { code: 'app_outdated', message: 'Update.' })
+
+    app.server.records.updateRow('pets', SAMPLE_PET_ID, { name: 'Tobías' })
+    await screen.findByText('Update AlPelo')
+
+    expect(await readDraftText(app)).toContain('X ray')
+  })
+
+  test('says so when the storage has no room for it', async () => {
+    const app = await renderForm()
+    jest.spyOn(app.device.files, 'copyFromUri').mockRejectedValue(new Error('ENOSPC'))
+
+    await press(app, /Choose photos/)
+
+    expect(await screen.findByText(/you may lose pages/)).toBeOnTheScreen()
+  })
+})
+
 describe('a refused upload', () => {
   async function openRefusedUpload() {
     const app = await renderForm()

@@ -66,6 +66,36 @@ test('adding a document', async ({ server, openPhone, capture, t }) => {
   await captureAt(t('documents:form.replaceFile'), 'form_refused', true)
 })
 
+test('continuing a scan', async ({ server, openPhone, capture, t }) => {
+  const household = await server.createHousehold()
+  await household.createRecord('pets')
+  const phone = await openPhone(household.owner)
+  const { page } = phone
+  async function openForm() {
+    await page.getByTestId('pet-card').click()
+    await page.getByRole('tab', { name: t('records:types.documents.tab') }).click()
+    await getButton(page, t('records:types.documents.add')).click()
+  }
+
+  await openForm()
+  await page.getByLabel(t('documents:form.title')).fill(LONG_TITLE)
+  await chooseFiles(getButton(page, t('documents:sources.photos.title')), await createPhotos(page))
+  await expect(page.getByText(t('documents:form.pagesHint'))).toBeVisible()
+  await capture(page, 'draft_before_restart')
+  await phone.restart()
+
+  await openForm()
+  await expect(page.getByText(t('documents:draft.title'))).toBeVisible()
+  await capture(page, 'draft_offer')
+  await getButton(page, t('common:actions.discard')).click()
+  await expect(page.getByText(t('documents:draft.discardTitle'))).toBeVisible()
+  await capture(page, 'draft_discard')
+  await getButton(page, t('common:actions.cancel')).click()
+  await getButton(page, t('documents:draft.continue')).click()
+  await expect(page.getByText(t('documents:form.pagesHint'))).toBeVisible()
+  await capture(page, 'draft_continued')
+})
+
 test('reading documents', async ({ server, openPhone, capture, t }) => {
   const household = await server.createHousehold()
   const pet = await household.createRecord('pets')

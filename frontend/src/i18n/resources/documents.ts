@@ -47,6 +47,15 @@ export const documents = defineTranslations({
       importing: 'Preparando las páginas…',
       pageLimit: 'Llegaste al máximo de {{count}} páginas por documento.'
     },
+    draft: {
+      title: 'Tienes un escaneo sin guardar',
+      continue: 'Continuar',
+      discardTitle: '¿Descartar el escaneo?',
+      discardMessage_one: 'Se borrará la página que escaneaste.',
+      discardMessage_other: 'Se borrarán las {{count}} páginas que escaneaste.',
+      notStored:
+        'Tu celular no tiene espacio. Si la app se cierra antes de guardar, puedes perder páginas.'
+    },
     editor: {
       retake: 'Repetir',
       retakeTitle: 'Repetir la página {{pageNumber}}',
@@ -134,6 +143,15 @@ export const documents = defineTranslations({
       finishScan: 'Done ({{count}})',
       importing: 'Preparing the pages…',
       pageLimit: 'You have reached the limit of {{count}} pages per document.'
+    },
+    draft: {
+      title: 'You have an unsaved scan',
+      continue: 'Continue',
+      discardTitle: 'Discard the scan?',
+      discardMessage_one: 'The page you scanned will be deleted.',
+      discardMessage_other: 'The {{count}} pages you scanned will be deleted.',
+      notStored:
+        'Your phone is out of storage. If the app closes before you save, you may lose pages.'
     },
     editor: {
       retake: 'Retake',

@@ -12,7 +12,8 @@ export function useSaveDocument(
   record: PetDocument | undefined
 ): (values: DocumentFormValues) => Promise<void> {
   const { files } = useDevice()
-  const { fileCache, writer } = useAccount().engine
+  const { engine, scanDrafts } = useAccount()
+  const { fileCache, writer } = engine
   const saveRecord = useSaveRecord('documents', pet, record)
 
   return async ({ title, type, pages, pdf }) => {
@@ -27,5 +28,7 @@ export function useSaveDocument(
     // The server counts the pages of an imported PDF.
     const content = { file_key: file.key, bytes: bytes.length, pages: pdf ? null : pages.length }
     await saveRecord({ ...details, ...content }, [file])
+    // The document is queued, so a failure here must not fail the save and invite a duplicate.
+    void scanDrafts.deleteDraft(pet)
   }
 }

@@ -24,6 +24,10 @@ export function getAccountDirectory(userId: string): string {
   return `accounts/${userId}`
 }
 
+export function getHouseholdDirectory(userId: string, householdId: string): string {
+  return `${getAccountDirectory(userId)}/${householdId}`
+}
+
 export function getDocumentFile(document: PetDocument): FileReference {
   return { householdId: document.household_id, key: document.file_key, extension: 'pdf' }
 }
@@ -127,7 +131,7 @@ export class FileCache {
   }
 
   private getDirectory(householdId: string): string {
-    return `${getAccountDirectory(this.options.userId)}/${householdId}`
+    return getHouseholdDirectory(this.options.userId, householdId)
   }
 
   private downloadOnce(file: FileReference): Promise<void> {

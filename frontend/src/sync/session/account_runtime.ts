@@ -8,6 +8,7 @@ import type { CatalogStore } from '../cache/catalog_store'
 import { getAccountDirectory } from '../cache/file_cache'
 import { ReminderUpdater } from '../reminders/reminder_updater'
 import { PreferenceStore } from '../storage/preference_store'
+import { ScanDraftStore } from '../storage/scan_draft_store'
 import { getAccountPrefix, listKeys } from '../storage/storage_keys'
 import { SyncEngine } from '../sync_engine'
 import { SyncScheduler } from '../sync_scheduler'
@@ -29,6 +30,7 @@ export class AccountRuntime {
   readonly engine: SyncEngine
   readonly scheduler: SyncScheduler
   readonly preferences: PreferenceStore
+  readonly scanDrafts: ScanDraftStore
   readonly reminders: ReminderUpdater
   /** Connectivity and retries belong to the API client and the scheduler, not to react-query. */
   readonly queryClient = new QueryClient({
@@ -43,6 +45,8 @@ export class AccountRuntime {
     this.engine = new SyncEngine({ ...options, storage, files, createId })
     this.scheduler = new SyncScheduler({ ...options, engine: this.engine })
     this.preferences = new PreferenceStore(storage, getAccountPrefix(options.userId, 'preferences'))
+    const { replica } = this.engine
+    this.scanDrafts = new ScanDraftStore({ ...options, storage, files, replica, createId })
     this.reminders = new ReminderUpdater({
       ...options,
       notifications,
@@ -58,6 +62,7 @@ export class AccountRuntime {
   async stop(): Promise<void> {
     this.scheduler.pause()
     this.reminders.stop()
+    this.scanDrafts.close()
     await this.engine.stop()
   }
 

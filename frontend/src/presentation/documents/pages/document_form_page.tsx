@@ -43,7 +43,7 @@ export function DocumentFormPage({
       onSubmit={saveDocument}
     >
       {isRejected && <SectionHeader title={t('form.replaceFile')} />}
-      {(!record || isRejected) && <DocumentContentField />}
+      {(!record || isRejected) && <DocumentContentField pet={pet} />}
       <FormCard>
         <TextField
           name="title"
