@@ -89,3 +89,12 @@ test('signing out erases the draft, and a later write stores nothing', async () 
 
   expect(await listDraftData()).toEqual([])
 })
+
+test('losing the household erases the draft, and a later write stores nothing', async () => {
+  const { engine, scanDrafts, pet, listDraftData } = await setUpDraft()
+
+  await engine.replica.setHouseholds([])
+  await scanDrafts.saveDraft(pet, buildDraft('third'))
+
+  expect(await listDraftData()).toEqual([])
+})

@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage'
 import { Platform } from 'react-native'
 
 import type { DeviceServices } from '../device_services'
@@ -17,6 +16,7 @@ import { nativeLinks } from './native_links'
 import { NativePdfView } from './native_pdf_view'
 import { nativeSecrets } from './native_secrets'
 import { nativeShareSheet } from './native_share_sheet'
+import { nativeStorage } from './native_storage'
 import { nativeTextRecognizer } from './native_text_recognizer'
 import { nativeZipArchiver } from './native_zip_archiver'
 import { createNetInfoMonitor } from './net_info_monitor'
@@ -27,10 +27,10 @@ import { startCrashReporter } from './sentry_crash_reporter'
 export function createNativeDevice(settings: BuildSettings): DeviceServices {
   return {
     crashReporter: startCrashReporter(settings),
-    storage: AsyncStorage,
+    storage: nativeStorage,
     secrets: nativeSecrets,
     network: createNetInfoMonitor(settings.apiUrl),
-    notifications: createNotifeeScheduler(AsyncStorage),
+    notifications: createNotifeeScheduler(nativeStorage),
     files: nativeFiles,
     links: nativeLinks,
     mediaPicker: expoMediaPicker,

@@ -9,7 +9,7 @@ import { Outbox } from '../outbox/outbox'
 import { RecordCache, type RowChange, type RowsByType } from './record_cache'
 import { RecordReader } from './record_reader'
 import { SummaryCache, type Summary, type SummaryReference } from './summary_cache'
-import { getAccountPrefix } from '../storage/storage_keys'
+import { getAccountPrefix, listKeys } from '../storage/storage_keys'
 
 /** One account's data on this phone. Every change to the cached rows goes through it. */
 export class Replica {
@@ -25,7 +25,7 @@ export class Replica {
   constructor(
     private readonly storage: KeyValueStore,
     private readonly fileCache: FileCache,
-    userId: string
+    private readonly userId: string
   ) {
     this.cursors = new CursorStore(storage, getAccountPrefix(userId, 'cursors/'))
     this.cache = new RecordCache(storage, getAccountPrefix(userId, 'rows/'), (householdId) =>
@@ -100,6 +100,8 @@ export class Replica {
         await this.cursors.updatePosition(householdId, INITIAL_POSITION)
         await this.deleteRows(householdId)
         await this.summaries.deleteHousehold(householdId)
+        const draftPrefix = getAccountPrefix(this.userId, 'scan_drafts/') + householdId
+        await this.storage.multiRemove(await listKeys(this.storage, draftPrefix))
         await this.fileCache.deleteHousehold(householdId)
         await this.cursors.deletePosition(householdId)
       }

@@ -101,7 +101,7 @@ export class ScanDraftStore {
   }
 
   private getKey(pet: PetIdentity): string {
-    return `${getAccountPrefix(this.options.userId)}scan_drafts/${pet.household_id}/${pet.id}`
+    return `${getAccountPrefix(this.options.userId, 'scan_drafts/')}${pet.household_id}/${pet.id}`
   }
 
   private getDirectory(pet: PetIdentity): string {

@@ -6,7 +6,8 @@ const FORMAT_VERSION = 'v1'
 export const CATALOG_KEY = `${FORMAT_VERSION}/catalog`
 export const DEVICE_PREFERENCES_KEY = `${FORMAT_VERSION}/preferences`
 
-export type AccountSection = 'rows/' | 'cursors/' | 'outbox/' | 'summaries/' | 'preferences'
+export type AccountSection =
+  'rows/' | 'cursors/' | 'outbox/' | 'summaries/' | 'scan_drafts/' | 'preferences'
 
 export function getAccountPrefix(userId: string, section: AccountSection | '' = ''): string {
   return `${FORMAT_VERSION}/accounts/${userId}/${section}`
