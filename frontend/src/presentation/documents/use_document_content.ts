@@ -11,8 +11,10 @@ import {
 } from '@/domain/document_file'
 import { useFormatters } from '@/i18n/use_formatters'
 import { useDevice } from '@/platform/device_context'
+import { useCatalog } from '@/sync/hooks/use_account'
 import { usePlan } from '@/sync/hooks/use_plan'
 
+import { useUpgradePrompt } from '../plans/use_upgrade_prompt'
 import type { DocumentFormValues } from './document_form_model'
 import { createScanPage, type ScanPage } from './scan_page'
 
@@ -32,11 +34,19 @@ export function useDocumentContent(): DocumentContent {
   const device = useDevice()
   const megabytes = usePlan().limits.file_megabytes
   const maximumBytes = megabytes * BYTES_PER_MEGABYTE
+  const { plans } = useCatalog()
+  const { checkLimit } = useUpgradePrompt()
   const { values, setValues, setFieldValue } = useFormikContext<DocumentFormValues>()
   const [problem, setProblem] = useState<string | null>(null)
 
-  function findPageLimitProblem(newPages: ScanPage[]): string | null {
-    const pages = [...values.pages, ...newPages]
+  /** Opens the upgrade prompt if only a larger plan allows a file of `byteCount`. */
+  function offerUpgrade(byteCount: number): void {
+    const requestedMegabytes = byteCount / BYTES_PER_MEGABYTE
+    if (!plans.some(({ limits }) => limits.file_megabytes >= requestedMegabytes)) return
+    void checkLimit('file_megabytes', requestedMegabytes)
+  }
+
+  function findPageLimitProblem(pages: ScanPage[]): string | null {
     if (pages.length > MAXIMUM_PAGE_COUNT) {
       return t('errors.tooManyPages', { count: MAXIMUM_PAGE_COUNT })
     }
@@ -51,10 +61,17 @@ export function useDocumentContent(): DocumentContent {
     for (const [index, imageUri] of imageUris.entries()) {
       await setFieldValue('importProgress', index / imageUris.length, false)
       const page = await createScanPage(device, imageUri).catch(() => null)
-      limitProblem = page && findPageLimitProblem([...newPages, page])
-      if (limitProblem) break
-      if (page) newPages.push(page)
-      else unreadableCount += 1
+      if (!page) {
+        unreadableCount += 1
+        continue
+      }
+      const pages = [...values.pages, ...newPages, page]
+      limitProblem = findPageLimitProblem(pages)
+      if (limitProblem) {
+        offerUpgrade(estimatePdfBytes(pages))
+        break
+      }
+      newPages.push(page)
     }
     await setValues((current) => ({
       ...current,
@@ -88,6 +105,7 @@ export function useDocumentContent(): DocumentContent {
       const bytes = file.byteCount > maximumBytes ? null : await device.files.readBytes(file.uri)
       const byteCount = bytes?.length ?? file.byteCount
       if (!bytes || byteCount > maximumBytes) {
+        offerUpgrade(byteCount)
         return setProblem(t('errors.tooLarge', { size: formatFileSize(byteCount), megabytes }))
       }
       const pdfProblem = findPdfProblem(bytes)
