@@ -1,6 +1,7 @@
 from typing import Any
 from uuid import UUID
 
+from django.utils.translation import gettext as _
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.decorators import action
@@ -9,6 +10,7 @@ from rest_framework.response import Response
 from rest_framework.viewsets import GenericViewSet
 
 from alpelo.accounts.authentication import get_user
+from alpelo.core.errors import ApiError
 from alpelo.core.validation import validate_body
 from alpelo.households.access import get_membership, require_role, write_as_member
 from alpelo.households.models import Household, Membership, Role
@@ -91,6 +93,10 @@ class MembershipViewSet(EditableRecordViewSet[Membership]):
     ) -> None:
         if changes.get("role", Role.OWNER) != Role.OWNER or changes.get("ends_at") is not None:
             protect_primary_owner(household=write.household, membership=record)
+        is_own_membership = record.user_id == get_user(self.request).id
+        if is_own_membership and changes.get("ends_at", record.ends_at) != record.ends_at:
+            message = _("Only another owner can change the date on which your access ends.")
+            raise ApiError(status=403, code="role_forbidden", message=message)
         super().update_record(write, record, changes)
 
     def delete_record(self, write: HouseholdWrite, record: Membership) -> None:

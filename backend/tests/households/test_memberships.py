@@ -74,6 +74,14 @@ def test_primary_owner_is_protected(household: Household, method: str, body: Any
     assert (response.status_code, response.json()["code"]) == (409, "ownership_transfer_required")
 
 
+def test_owner_cannot_remove_their_own_end_date(household: Household) -> None:
+    sitter = create_membership(household, role=Role.OWNER, ends_at=timezone.now() + SITTER_DURATION)
+
+    response = create_client(sitter.user).patch(f"/memberships/{sitter.id}", {"ends_at": None})
+
+    assert (response.status_code, response.json()["code"]) == (403, "role_forbidden")
+
+
 def test_end_date_must_be_in_the_future(user_client: APIClient, membership: Membership) -> None:
     response = user_client.patch(f"/memberships/{membership.id}", {"ends_at": "2020-01-01T00:00Z"})
 
