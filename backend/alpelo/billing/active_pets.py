@@ -5,6 +5,7 @@ from uuid import UUID
 
 from django.apps import apps
 from django.db.models import Max, Q
+from django.utils import timezone
 from django.utils.translation import gettext as _
 
 from alpelo.billing.treatment_warning import queue_treatment_warnings, select_running_treatments
@@ -76,6 +77,7 @@ def _set_active_pets(write: HouseholdWrite, pets: list[Pet], active_ids: set[UUI
     for pet in changed_pets:
         pet.active = pet.id in active_ids
         pet.is_deactivated_by_plan = not pet.active
-    write.update_all(changed_pets, fields=["active", "is_deactivated_by_plan"])
+        pet.archived_at = None if pet.active else timezone.now()
+    write.update_all(changed_pets, fields=["active", "is_deactivated_by_plan", "archived_at"])
     deactivated_pets = [pet for pet in changed_pets if not pet.active]
     queue_treatment_warnings(household=write.household, pets=deactivated_pets)

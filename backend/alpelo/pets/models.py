@@ -29,7 +29,7 @@ class Pet(HouseholdRecord):
     conditions = ArrayField(models.CharField(max_length=NAME_MAX_LENGTH), blank=True, default=list)
     active = models.BooleanField(default=True)
     is_deactivated_by_plan = models.BooleanField(default=False)
-    # When an owner archived the pet; null once it is active again. It is not synced.
+    # When an owner or a downgrade made the pet inactive; null while active. It is not synced.
     archived_at = models.DateTimeField(null=True, blank=True, db_index=True)
 
     class Meta(HouseholdRecord.Meta):

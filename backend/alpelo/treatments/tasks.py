@@ -29,7 +29,7 @@ def extend_household_treatments(household_id: str) -> None:
 # Upcoming doses stay, so that a pet reactivated offline has its reminders at once.
 @periodic_task(crontab(minute=25))
 def cancel_archived_pet_doses() -> None:
-    """Cancel the doses that an archived pet missed, since nobody could record them."""
+    """Cancel the doses that an inactive pet missed, since nobody could record them."""
     for household_id in _select_lapsed_doses().values_list("household_id", flat=True).distinct():
         cancel_household_lapsed_doses.delay(str(household_id))
 
@@ -42,7 +42,7 @@ def cancel_household_lapsed_doses(household_id: str) -> None:
 
 
 def _select_lapsed_doses() -> QuerySet[Dose]:
-    """Select the unrecorded doses that became missed while their pet was archived."""
+    """Select the unrecorded doses that became missed while their pet was inactive."""
     return Dose.objects.filter(
         pet__archived_at__isnull=False,
         due_at__gt=F("pet__archived_at") - MISSED_AFTER,
