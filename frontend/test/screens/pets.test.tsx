@@ -54,6 +54,18 @@ describe('the Pets tab', () => {
     await waitFor(() => expect(server.records.findRow('pets', toby.id)?.active).toBe(false))
   })
 
+  it('archives a pet that the plan made read-only', async () => {
+    const pet = buildPet({ name: 'Rex', active: false, is_deactivated_by_plan: true })
+    const { pressControl, server } = await openPetsTab({ rows: { pets: [pet] } })
+    await pressControl('Options for Rex')
+    await pressControl(/^Archive/)
+    await pressControl('Archive')
+
+    await waitFor(() =>
+      expect(server.listRequestBodies('patch', '/pets/{id}')).toMatchObject([{ active: false }])
+    )
+  })
+
   it('reactivates an archived pet from its record', async () => {
     const { pressControl, server } = await openPetsTab({ rows: { pets: [archivedPet] } })
     await pressControl(/^Rex/)

@@ -34,7 +34,9 @@ export function usePetLifecycle(pet: Pet): PetLifecycle {
         confirmLabel: t('archive.action')
       })
       if (!isConfirmed) return false
-      await writer.updateRecord('pets', pet, { active: false })
+      // A pet that the plan deactivated is inactive already, and the edit must still be sent.
+      const changes = { active: false, is_deactivated_by_plan: false }
+      await writer.updateRecord('pets', { ...pet, active: true }, changes)
       showSnackbar({ message: t('archive.done', { name }) })
       return true
     },

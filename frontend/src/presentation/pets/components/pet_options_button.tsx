@@ -24,7 +24,8 @@ export function PetOptionsButton({ pet }: PetOptionsButtonProps): ReactElement {
   const navigation = useAppNavigation()
   const [isSheetOpen, setIsSheetOpen] = useState(false)
   const { archivePet, reactivatePet, deletePet } = usePetLifecycle(pet)
-  const toggleActive = useAction(pet.active ? archivePet : reactivatePet)
+  const archive = useAction(archivePet)
+  const reactivate = useAction(reactivatePet)
   const remove = useAction(deletePet)
 
   const editAction: SheetAction = {
@@ -32,21 +33,29 @@ export function PetOptionsButton({ pet }: PetOptionsButtonProps): ReactElement {
     icon: Pencil,
     onPress: () => navigation.navigate('PetForm', { petId: pet.id })
   }
-  const toggleName = pet.active ? 'archive' : 'reactivate'
-  const lifecycleActions: SheetAction[] = [
-    {
-      label: t(`${toggleName}.action`),
-      description: t(`${toggleName}.description`),
-      icon: pet.active ? Archive : ArchiveRestore,
-      onPress: toggleActive.run
-    },
-    {
-      label: t('delete.action'),
-      description: t('delete.description'),
-      icon: Trash2,
-      isDestructive: true,
-      onPress: remove.run
-    }
+  const reactivateAction: SheetAction = {
+    label: t('reactivate.action'),
+    description: t('reactivate.description'),
+    icon: ArchiveRestore,
+    onPress: reactivate.run
+  }
+  const archiveAction: SheetAction = {
+    label: t('archive.action'),
+    description: t('archive.description'),
+    icon: Archive,
+    onPress: archive.run
+  }
+  const deleteAction: SheetAction = {
+    label: t('delete.action'),
+    description: t('delete.description'),
+    icon: Trash2,
+    isDestructive: true,
+    onPress: remove.run
+  }
+  const actions = [
+    pet.active ? editAction : reactivateAction,
+    ...(pet.active || pet.is_deactivated_by_plan ? [archiveAction] : []),
+    deleteAction
   ]
 
   return (
@@ -61,7 +70,7 @@ export function PetOptionsButton({ pet }: PetOptionsButtonProps): ReactElement {
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
         title={pet.name}
-        actions={pet.active ? [editAction, ...lifecycleActions] : lifecycleActions}
+        actions={actions}
       />
     </>
   )

@@ -1,3 +1,4 @@
+import Archive from 'lucide-react-native/icons/archive'
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore'
 import Trash2 from 'lucide-react-native/icons/trash-2'
 import type { ReactElement } from 'react'
@@ -23,9 +24,12 @@ interface InactivePetPageProps {
 export function InactivePetPage({ pet }: InactivePetPageProps): ReactElement {
   const { t } = useTranslation('pets')
   const navigation = useAppNavigation()
-  const { reactivatePet, deletePet } = usePetLifecycle(pet)
+  const { archivePet, reactivatePet, deletePet } = usePetLifecycle(pet)
   const reactivate = useAction(async () => {
     if (await reactivatePet()) navigation.goBack()
+  })
+  const archive = useAction(async () => {
+    if (await archivePet()) navigation.goBack()
   })
   const remove = useAction(async () => {
     if (await deletePet()) navigation.popTo('Tabs')
@@ -38,6 +42,14 @@ export function InactivePetPage({ pet }: InactivePetPageProps): ReactElement {
       footer={
         <>
           <Button icon={ArchiveRestore} label={t('reactivate.action')} onPress={reactivate.run} />
+          {pet.is_deactivated_by_plan && (
+            <Button
+              variant="outline"
+              icon={Archive}
+              label={t('archive.action')}
+              onPress={archive.run}
+            />
+          )}
           <Button
             variant="dangerText"
             icon={Trash2}
