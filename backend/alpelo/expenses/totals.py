@@ -1,3 +1,4 @@
+from collections.abc import Iterable, Mapping
 from typing import Any
 from uuid import UUID
 
@@ -14,7 +15,7 @@ def list_monthly_totals(*, household_id: UUID) -> list[dict[str, Any]]:
         category: Sum("amount_cop", filter=Q(category=category), default=0)
         for category in categories
     }
-    rows = (
+    rows: Iterable[Mapping[str, Any]] = (
         Expense.objects.filter(household_id=household_id, deleted_at=None, pet__deleted_at=None)
         .values("pet_id", month=TruncMonth("on", output_field=DateField()))
         .annotate(expense_count=Count("*"), **amounts)

@@ -1,5 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { RefreshControl } from 'react-native'
 
+import { defineRoute } from '../../dev/memory_server/route'
+import { toMonthlyTotal } from '../../dev/memory_server/routes/summary_routes'
 import { renderApp } from '../support/render_app'
 import { buildExpense, buildPet } from '../support/row_builders'
 
@@ -113,4 +116,27 @@ test('downloads missing totals when the connection returns', async () => {
   goOnline()
 
   expect(await screen.findByTestId('period-total')).toHaveTextContent('COP 130,000')
+})
+
+test('pulling to refresh downloads the totals again', async () => {
+  const { pressControl, server } = await openPets({ rows, plan: 'standard' })
+  const outage = { code: 'server_error', message: 'Try again later.' }
+  const stopRefusing = server.refuseRequests('get', '/households/{id}/expense-totals', 500, outage)
+  await pressControl(/^Totals and charts/)
+  await screen.findByText('Try again later.')
+  stopRefusing()
+
+  fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh')
+
+  expect(await screen.findByTestId('period-total')).toHaveTextContent('COP 150,000')
+})
+
+test("the totals opened from a pet without synced expenses omit the other pets'", async () => {
+  const { pressControl, server } = await openExpenses({ rows, plan: 'standard' })
+  const lunaTotals = [toMonthlyTotal(buildExpense({ on: '2027-01-05', pet_id: luna.id }))]
+  server.addRoute(defineRoute('get', '/households/{id}/expense-totals', () => lunaTotals))
+
+  await pressControl('See by category')
+
+  await waitFor(() => expect(screen.getByTestId('period-total')).toHaveTextContent('COP 0'))
 })

@@ -164,6 +164,21 @@ describe('book', () => {
     expect(await screen.findByRole('button', { name: 'See plans' })).toBeOnTheScreen()
   })
 
+  it('says that a milestone claimed offline is not in it yet', async () => {
+    const { press, goOffline } = await openStampsTab({ plan: 'standard' })
+    await press('Open book')
+    await screen.findByText('Swipe to open it')
+    await press('Back')
+    goOffline()
+    await press('First walk, Not claimed')
+    await press('Add the stamp')
+    await press('Close')
+
+    await press('Open book')
+
+    expect(await screen.findByText('1 change will appear after syncing.')).toBeOnTheScreen()
+  })
+
   it('names the plan that unlocks it, and whom a viewer should ask', async () => {
     const { press } = await openStampsTab({ role: 'viewer' })
 

@@ -44,6 +44,12 @@ export const book = defineTranslations({
       },
       archived: { title: 'Con todo el cariño', message: 'Gracias por cada página, {{name}}.' }
     },
+    pendingChanges_one: 'Falta {{count}} cambio por sincronizar.',
+    pendingChanges_other: 'Faltan {{count}} cambios por sincronizar.',
+    unsent: {
+      title: 'Su libro está en camino',
+      message: 'Estará listo cuando los datos de {{name}} se sincronicen.'
+    },
     locked: {
       title: 'Su historia, hecha libro',
       message:
@@ -112,6 +118,12 @@ export const book = defineTranslations({
     closing: {
       active: { title: 'To be continued…', message: '{{name}} has many pages still to fill.' },
       archived: { title: 'With all our love', message: 'Thank you for every page, {{name}}.' }
+    },
+    pendingChanges_one: '{{count}} change will appear after syncing.',
+    pendingChanges_other: '{{count}} changes will appear after syncing.',
+    unsent: {
+      title: 'The book is on its way',
+      message: 'It will be ready once {{name}}’s details have synced.'
     },
     locked: {
       title: 'Their story, as a book',

@@ -4,6 +4,9 @@ import type { KeyValueStore } from '@/platform/key_value_store'
 
 import { listKeys, parseStoredJson } from '../storage/storage_keys'
 
+/** The first element of every summary's query key. */
+export const SUMMARY_KEY = 'summary'
+
 /** Names a body that the server derives from a household's rows, such as its expense totals. */
 export interface SummaryReference {
   householdId: string

@@ -3,6 +3,7 @@ import { useStore } from 'zustand'
 
 import type { Catalog, User } from '@/domain/records'
 
+import { SUMMARY_KEY } from '../cache/summary_cache'
 import type { RecordWriter } from '../outbox/record_writer'
 import type { AccountRuntime } from '../session/account_runtime'
 import { useRuntime } from './use_runtime'
@@ -36,6 +37,9 @@ export function useCatalog(): Catalog {
 
 /** Returns the handler for pull to refresh. */
 export function useSyncNow(): () => Promise<void> {
-  const { scheduler } = useAccount()
-  return () => scheduler.syncNow()
+  const { scheduler, queryClient } = useAccount()
+  return async () => {
+    await scheduler.syncNow()
+    await queryClient.invalidateQueries({ queryKey: [SUMMARY_KEY] })
+  }
 }

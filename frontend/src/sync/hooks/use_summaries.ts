@@ -3,7 +3,7 @@ import { useStore } from 'zustand'
 
 import type { Book, MonthlyTotal, Pet } from '@/domain/records'
 
-import { getSummaryName, type SummaryReference } from '../cache/summary_cache'
+import { getSummaryName, SUMMARY_KEY, type SummaryReference } from '../cache/summary_cache'
 import { useAccount } from './use_account'
 import { useHousehold } from './use_household'
 import type { LoadState } from './use_records'
@@ -42,7 +42,7 @@ function useSummary<Body>(
   const isOffline = useIsOffline()
   const { error, refetch } = useQuery({
     ...options,
-    queryKey: ['summary', name, cursor, isOffline],
+    queryKey: [SUMMARY_KEY, name, cursor, isOffline],
     queryFn: () => summaryDownloader.refreshSummary(reference).then(() => null)
   })
   return {

@@ -37,7 +37,7 @@ export function ExpenseTotals({
   const summary = useExpenseTotals()
   const totals = summary.body ?? []
   const petIdsWithExpenses = new Set(totals.map((total) => total.pet_id))
-  const pets = usePets().filter(({ id }) => petIdsWithExpenses.has(id))
+  const pets = usePets().filter(({ id }) => petIdsWithExpenses.has(id) || id === initialPetId)
   const [chosenPetId, setChosenPetId] = useState(initialPetId)
   const [period, setPeriod] = useState(initialPeriod)
   const petId = pets.find(({ id }) => id === chosenPetId)?.id
