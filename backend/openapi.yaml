@@ -100,8 +100,7 @@ paths:
   /auth/refresh:
     post:
       operationId: auth_refresh_create
-      description: An endpoint that needs no session and ignores the Authorization
-        header.
+      description: 401 `account_deleted` tells the phone to erase the account's data.
       tags:
       - auth
       requestBody:
@@ -5136,7 +5135,11 @@ components:
         expires_at:
           type: string
           format: date-time
+        account_token:
+          type: string
+          maxLength: 64
       required:
+      - account_token
       - expires_at
       - product_id
       - renewal_product_id

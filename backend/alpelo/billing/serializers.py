@@ -18,7 +18,14 @@ class ReceiptSerializer(serializers.Serializer[None]):
 class SubscriptionSerializer(serializers.ModelSerializer[Subscription]):
     class Meta:
         model = Subscription
-        fields = ("store", "status", "product_id", "renewal_product_id", "expires_at")
+        fields = (
+            "store",
+            "status",
+            "product_id",
+            "renewal_product_id",
+            "expires_at",
+            "account_token",
+        )
 
 
 class SubscriptionStateSerializer(serializers.Serializer[dict[str, Any]]):

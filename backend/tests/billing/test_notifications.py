@@ -1,3 +1,4 @@
+import uuid
 from datetime import timedelta
 from typing import Any
 
@@ -65,6 +66,20 @@ def test_scheduled_plan_change_waits_for_the_renewal(
 
     assert read_plan(household) == ("premium", PERIOD_END)
     assert fetch_subscription(household)["renewal_product_id"] == STANDARD_PRODUCT
+
+
+def test_google_plan_change_of_a_restored_subscription_stays_in_its_household(
+    stores: MockStores, household: Household
+) -> None:
+    token = str(uuid.uuid4())
+    restored = subscribe_household(stores, "google", household, account_token=token)
+    fields = {"account_token": token, "linked_token": restored.receipt}
+
+    send_notification(
+        add_purchase(stores, "google", household, product_id=STANDARD_PRODUCT, **fields)
+    )
+
+    assert read_plan(household) == ("standard", PERIOD_END)
 
 
 def test_apple_plan_change_applies(stores: MockStores, household: Household) -> None:

@@ -33,6 +33,7 @@ def test_receipt_grants_its_plan(stores: MockStores, store: str, household: Hous
         "product_id": "alpelo.premium.monthly",
         "renewal_product_id": "alpelo.premium.monthly",
         "expires_at": "2027-02-13T15:00:00Z",
+        "account_token": str(household.id),
     }
     assert read_plan(household) == PREMIUM
 

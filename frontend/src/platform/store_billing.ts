@@ -16,6 +16,13 @@ export interface StoreTransaction {
   householdId: string | null
 }
 
+/** What identifies a household's subscription among the store account's purchases. */
+export interface CurrentSubscription {
+  store: StoreTransaction['store']
+  /** Another household's id after a restore, and empty for a purchase made outside the app. */
+  account_token: string
+}
+
 export type PurchaseFailureReason =
   | 'store_unavailable'
   | 'product_unavailable'
@@ -35,7 +42,11 @@ export interface StoreBilling {
   /** Omits the ids that the store does not sell. Rejects when the store is unreachable. */
   listProducts(productIds: string[]): Promise<StoreProduct[]>
   /** Buys a subscription for `householdId`, replacing that household's running subscription. */
-  purchase(productId: string, householdId: string): Promise<PurchaseResult>
+  purchase(
+    productId: string,
+    householdId: string,
+    currentSubscription: CurrentSubscription | null
+  ): Promise<PurchaseResult>
   /** Returns the store account's active subscriptions. It can prompt for the store password. */
   restorePurchases(): Promise<StoreTransaction[]>
   /**

@@ -27,15 +27,25 @@ const TRANSACTION = {
 describe('purchase', () => {
   test("returns the transaction with the platform's store and the household id", async () => {
     store.purchase.mockResolvedValue({ status: 'purchased', transaction: NATIVE_TRANSACTION })
-    expect(await nativeBilling.purchase(productId, householdId)).toEqual({
+    expect(await nativeBilling.purchase(productId, householdId, null)).toEqual({
       status: 'purchased',
       transaction: TRANSACTION
     })
   })
 
+  test.each([
+    [TRANSACTION.store, [householdId, 'deleted-household']],
+    [TRANSACTION.store === 'apple' ? 'google' : 'apple', [householdId]]
+  ])('with a subscription in the store %s, can replace the tokens %j', async (name, expected) => {
+    store.purchase.mockResolvedValue({ status: 'cancelled' })
+    const subscription = { store: name, account_token: 'deleted-household' }
+    await nativeBilling.purchase(productId, householdId, subscription)
+    expect(store.purchase).toHaveBeenLastCalledWith(productId, householdId, expected)
+  })
+
   test('fails without rejecting when the store is unreachable', async () => {
     store.purchase.mockRejectedValue(new Error('responseCode=2'))
-    expect(await nativeBilling.purchase(productId, householdId)).toEqual({
+    expect(await nativeBilling.purchase(productId, householdId, null)).toEqual({
       status: 'failed',
       reason: 'store_unavailable'
     })

@@ -14,7 +14,8 @@ const PREMIUM_SUBSCRIPTION: Subscription = {
   status: 'active',
   product_id: 'alpelo.premium.monthly',
   renewal_product_id: 'alpelo.premium.monthly',
-  expires_at: '2027-02-13T15:00:00Z'
+  expires_at: '2027-02-13T15:00:00Z',
+  account_token: SAMPLE_HOUSEHOLD_ID
 }
 
 async function openHome(options?: Options) {
@@ -102,6 +103,19 @@ describe('buying a plan', () => {
     await pressText('Try again')
 
     expect(await screen.findByText('$ 9.900 a month')).toBeOnTheScreen()
+  })
+
+  it('tells the store which subscription a plan change replaces', async () => {
+    const { pressText, device } = await openSubscribedPlan({ account_token: 'deleted-household' })
+    const purchase = jest.spyOn(device.billing, 'purchase')
+
+    await pressText('$ 9.900 a month')
+    await pressText('Change to Standard')
+    await pressText('Continue')
+
+    await waitFor(() =>
+      expect(purchase.mock.lastCall?.[2]).toMatchObject({ account_token: 'deleted-household' })
+    )
   })
 
   it('warns about paying twice before changing a subscription', async () => {

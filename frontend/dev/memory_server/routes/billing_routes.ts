@@ -22,6 +22,7 @@ export const billingRoutes: Route[] = [
       status: 'active',
       product_id: productId,
       renewal_product_id: productId,
+      account_token: params.id ?? '',
       expires_at: new Date(Date.now() + PERIOD_MS).toISOString()
     }
     const changes = { plan: plan.code, plan_expires_at: subscription.expires_at }

@@ -3,9 +3,11 @@ import { AppState, Platform } from 'react-native'
 import { type NativeTransaction, storeBillingModule } from '../../../modules/store-billing'
 import type { StoreBilling, StoreTransaction } from '../store_billing'
 
+const STORE = Platform.OS === 'ios' ? 'apple' : 'google'
+
 function toStoreTransaction(transaction: NativeTransaction): StoreTransaction {
   return {
-    store: Platform.OS === 'ios' ? 'apple' : 'google',
+    store: STORE,
     receipt: transaction.receipt,
     productId: transaction.productId,
     // Swift prints a UUID in upper case.
@@ -16,9 +18,12 @@ function toStoreTransaction(transaction: NativeTransaction): StoreTransaction {
 export const nativeBilling: StoreBilling = {
   listProducts: (productIds) => storeBillingModule.listProducts(productIds),
 
-  async purchase(productId, householdId) {
+  async purchase(productId, householdId, currentSubscription) {
+    const replaceableTokens = [householdId]
+    if (currentSubscription?.store === STORE)
+      replaceableTokens.push(currentSubscription.account_token)
     try {
-      const result = await storeBillingModule.purchase(productId, householdId)
+      const result = await storeBillingModule.purchase(productId, householdId, replaceableTokens)
       if (result.status !== 'purchased') return result
       return { status: 'purchased', transaction: toStoreTransaction(result.transaction) }
     } catch {

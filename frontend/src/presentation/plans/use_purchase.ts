@@ -72,7 +72,7 @@ export function usePurchase(subscription: Subscription | null): Purchase {
     if (outcome?.transaction) return confirmPayment(outcome.transaction, outcome.productId)
     setLastOutcome(null)
     if (!(await confirmPlanChange())) return
-    const result = await billing.purchase(productId, household.id)
+    const result = await billing.purchase(productId, household.id, subscription)
     if (result.status === 'purchased') return confirmPayment(result.transaction, productId)
     setLastOutcome({
       status: result.status === 'failed' ? result.reason : result.status,
