@@ -8,6 +8,7 @@ from pytest_django import DjangoCaptureOnCommitCallbacks
 from rest_framework.test import APIClient
 
 from alpelo.accounts.models import Identity, SignInCode, User
+from alpelo.accounts.sessions import create_session
 from alpelo.feedback.models import Feedback
 from alpelo.households.models import Household, Role
 from alpelo.households.services import add_member, create_household
@@ -71,6 +72,26 @@ def test_personal_data_is_erased(user: User, user_client: APIClient) -> None:
         0,
         0,
     )
+
+
+def test_another_device_learns_of_the_deletion_on_refresh(
+    user: User, user_client: APIClient
+) -> None:
+    refresh_token = create_session(user=user).refresh_token
+    user_client.delete("/me")
+
+    response = create_client().post("/auth/refresh", {"refresh_token": refresh_token})
+
+    assert (response.status_code, response.json()["code"]) == (401, "account_deleted")
+
+
+def test_an_ended_session_is_not_reported_as_a_deletion(user: User) -> None:
+    refresh_token = create_session(user=user).refresh_token
+    user.sessions.all().delete()
+
+    response = create_client().post("/auth/refresh", {"refresh_token": refresh_token})
+
+    assert response.json()["code"] == "not_authenticated"
 
 
 def test_every_device_is_signed_out(user: User, user_client: APIClient) -> None:

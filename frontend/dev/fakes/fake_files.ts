@@ -65,6 +65,7 @@ export function createFakeFiles(
 
     // The fake camera, pickers and share sheet write no files.
     deleteTemporaryFiles: () => Promise.resolve(),
+    deleteSharedCopy: () => Promise.resolve(),
 
     async upload(path, request) {
       const { status, body } = await sendRequest(

@@ -4,7 +4,7 @@ import type { Schemas } from '@/domain/records'
 import type { TransferRequest, TransferResponse } from '@/platform/file_store'
 import { StorageError } from '@/platform/storage_error'
 
-import { ApiError, createResponseError, type ErrorBody } from './api_error'
+import { ApiError, createResponseError, getErrorCode, type ErrorBody } from './api_error'
 import type { HttpMethod, PathWithMethod, RequestOptions, ResponseBody } from './operation_types'
 
 const REQUEST_TIMEOUT_MS = 20_000
@@ -19,6 +19,7 @@ export interface ApiClientOptions {
   getTokens(): Schemas['SessionTokens'] | null
   onTokensRefreshed(tokens: Tokens): Promise<void>
   onSessionExpired(): Promise<void>
+  onAccountDeleted(): Promise<void>
   onReachabilityChange(isReachable: boolean): void
   onAppOutdated(body: ErrorBody): void
 }
@@ -96,7 +97,11 @@ export class ApiClient {
     )
     // The user may have signed out, or in as someone else, while the request was in flight.
     if (this.options.getTokens()?.refresh_token !== refreshToken) throw new ApiError(401, null)
-    if (response.status === 401) await this.options.onSessionExpired()
+    if (response.status === 401) {
+      const code = getErrorCode(createResponseError(response.status, response.data))
+      if (code === 'account_deleted') await this.options.onAccountDeleted()
+      else await this.options.onSessionExpired()
+    }
     await this.options.onTokensRefreshed(this.checkStatus(response).data)
   }
 

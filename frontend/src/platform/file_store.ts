@@ -35,6 +35,8 @@ export interface FileStore {
   deletePath(path: string): Promise<void>
   /** Deletes the copies that the camera, the pickers, the image editor and sharing leave. */
   deleteTemporaryFiles(): Promise<void>
+  /** Deletes only the copy that sharing leaves, which no open form can be using. */
+  deleteSharedCopy(): Promise<void>
   /** Sends a multipart POST. Rejects only when no HTTP response arrives. */
   upload(path: string, request: UploadRequest): Promise<TransferResponse>
   /**

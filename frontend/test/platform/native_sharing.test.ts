@@ -37,20 +37,23 @@ describe('shareFile', () => {
     expect(decodeURIComponent(sharedUri)).toBe(`file:///mock/cache/shared/${expected}`)
   })
 
-  test('leaves a copy that deleteTemporaryFiles removes', async () => {
-    await files.writeText('export.zip', 'PK')
-    await nativeShareSheet.shareFile({
-      path: 'export.zip',
-      fileName: 'AlPelo.zip',
-      contentType: 'application/zip'
-    })
-    const copy = new File(jest.mocked(shareAsync).mock.lastCall?.[0] ?? '')
-    expect(copy.exists).toBe(true)
+  test.each(['deleteTemporaryFiles', 'deleteSharedCopy'])(
+    'leaves a copy that %s removes',
+    async (method) => {
+      await files.writeText('export.zip', 'PK')
+      await nativeShareSheet.shareFile({
+        path: 'export.zip',
+        fileName: 'AlPelo.zip',
+        contentType: 'application/zip'
+      })
+      const copy = new File(jest.mocked(shareAsync).mock.lastCall?.[0] ?? '')
+      expect(copy.exists).toBe(true)
 
-    await files.deleteTemporaryFiles()
+      await files[method]()
 
-    expect(copy.exists).toBe(false)
-  })
+      expect(copy.exists).toBe(false)
+    }
+  )
 })
 
 describe('createZip', () => {

@@ -17,6 +17,7 @@ function createClient(tokenChanges = {}) {
   let tokens = { ...server.accounts.createSession(buildUser()), ...tokenChanges }
   const listeners = {
     onSessionExpired: jest.fn(),
+    onAccountDeleted: jest.fn(),
     onReachabilityChange: jest.fn(),
     onAppOutdated: jest.fn()
   }

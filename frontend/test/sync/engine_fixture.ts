@@ -46,6 +46,7 @@ export async function setUpEngine(rows: RowsByType = {}) {
     getTokens: () => session,
     onTokensRefreshed: jest.fn(),
     onSessionExpired: jest.fn(),
+    onAccountDeleted: jest.fn(),
     onReachabilityChange: jest.fn(),
     onAppOutdated: jest.fn()
   })

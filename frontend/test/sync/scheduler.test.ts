@@ -1,3 +1,4 @@
+import { downloadReport } from '@/sync/reports/download_report'
 import { AppRuntime } from '@/sync/session/app_runtime'
 
 import { MemoryServer } from '../../dev/memory_server/memory_server'
@@ -8,6 +9,7 @@ import {
   buildPet,
   buildUser,
   buildVaccine,
+  SAMPLE_HOUSEHOLD_ID,
   SAMPLE_PET_ID
 } from '../support/row_builders'
 import { waitUntil } from '../support/wait_until'
@@ -133,4 +135,43 @@ test('signing out deletes temporary files, such as a shared export', async () =>
   await runtime.signOut()
 
   expect(deleteTemporaryFiles).toHaveBeenCalled()
+})
+
+test('an account that was deleted elsewhere is erased from this phone', async () => {
+  await startScheduler()
+  server.refuseRequests('get', '/me', 401, NOT_AUTHENTICATED)
+  server.refuseRequests('post', '/auth/refresh', 401, { code: 'account_deleted', message: '' })
+
+  await expect(runtime.api.request('get', '/me')).rejects.toMatchObject({ status: 401 })
+
+  const keys = await device.storage.getAllKeys()
+  expect(keys.filter((key) => key.includes('/accounts/'))).toEqual([])
+})
+
+describe('losing a household', () => {
+  test('deletes its last PDF', async () => {
+    await startScheduler()
+    const { path } = await downloadReport({
+      api: runtime.api,
+      files: device.files,
+      userId: buildUser().id,
+      householdId: SAMPLE_HOUSEHOLD_ID,
+      request: { pet_id: SAMPLE_PET_ID, kind: 'record' },
+      signal: new AbortController().signal,
+      onStep: jest.fn()
+    })
+
+    await getAccount().engine.replica.setHouseholds([])
+
+    expect(await device.files.getUri(path)).toBeNull()
+  })
+
+  test('deletes the copy that the share sheet left', async () => {
+    await startScheduler()
+    const deleteSharedCopy = jest.spyOn(device.files, 'deleteSharedCopy')
+
+    await getAccount().engine.replica.setHouseholds([])
+
+    expect(deleteSharedCopy).toHaveBeenCalled()
+  })
 })

@@ -14,6 +14,7 @@ from alpelo.core.views import PublicAPIView
 class RefreshView(PublicAPIView):
     @extend_schema(request=RefreshSerializer, responses=TokenPairSerializer)
     def post(self, request: Request) -> Response:
+        """401 `account_deleted` tells the phone to erase the account's data."""
         tokens = refresh_session(**validate_body(RefreshSerializer, request))
         return Response(TokenPairSerializer(tokens).data)
 

@@ -112,6 +112,11 @@ async function downloadToFile(destination: File, request: TransferRequest): Prom
   return status
 }
 
+function deleteCacheDirectory(name: string): void {
+  const directory = new Directory(Paths.cache, name)
+  if (directory.exists) directory.delete()
+}
+
 export const nativeFiles: FileStore = {
   async getUri(path) {
     const file = getDocumentFile(path)
@@ -140,10 +145,11 @@ export const nativeFiles: FileStore = {
   },
 
   async deleteTemporaryFiles() {
-    for (const name of TEMPORARY_DIRECTORY_NAMES) {
-      const directory = new Directory(Paths.cache, name)
-      if (directory.exists) directory.delete()
-    }
+    TEMPORARY_DIRECTORY_NAMES.forEach(deleteCacheDirectory)
+  },
+
+  async deleteSharedCopy() {
+    deleteCacheDirectory(SHARE_DIRECTORY_NAME)
   },
 
   async upload(path, { url, headers, fields, contentType, onProgress }) {

@@ -115,6 +115,7 @@ export class FileCache {
 
   async deleteHousehold(householdId: string): Promise<void> {
     await this.options.files.deletePath(this.getDirectory(householdId))
+    await this.options.files.deleteSharedCopy()
   }
 
   async hasFile(file: FileReference): Promise<boolean> {

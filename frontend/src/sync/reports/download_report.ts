@@ -2,7 +2,7 @@ import type { ApiClient } from '@/api/api_client'
 import type { Schemas } from '@/domain/records'
 import type { FileStore } from '@/platform/file_store'
 
-import { getAccountDirectory } from '../cache/file_cache'
+import { getHouseholdDirectory } from '../cache/file_cache'
 
 const POLL_INTERVAL_MS = 1000
 const DELAYED_AFTER_POLL_COUNT = 20
@@ -20,21 +20,22 @@ interface DownloadReportOptions {
   api: ApiClient
   files: FileStore
   userId: string
+  householdId: string
   request: Schemas['ReportRequest']
   /** Stops the polling. */
   signal: AbortSignal
   onStep(step: ReportStep): void
 }
 
-/** Has the server render a PDF and downloads it. The phone keeps only the latest one. */
+/** Has the server render a PDF and downloads it. The phone keeps each household's latest. */
 export async function downloadReport(options: DownloadReportOptions): Promise<ReportFile> {
-  const { api, files, userId, request, onStep } = options
+  const { api, files, userId, householdId, request, onStep } = options
   onStep('queued')
   const report = await api.request('post', '/reports', { body: request })
   await waitUntilReady(report, options)
 
   onStep('downloading')
-  const directoryPath = `${getAccountDirectory(userId)}/reports`
+  const directoryPath = `${getHouseholdDirectory(userId, householdId)}/reports`
   const path = `${directoryPath}/${report.id}.pdf`
   await files.deletePath(directoryPath)
   await api.transfer(`/reports/${report.id}/pdf`, (transfer) => files.download(path, transfer))

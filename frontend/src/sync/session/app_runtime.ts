@@ -48,6 +48,7 @@ export class AppRuntime {
       getTokens: () => this.state.getState().session,
       onTokensRefreshed: (tokens) => this.updateSession(tokens),
       onSessionExpired: () => this.expireSession(),
+      onAccountDeleted: () => this.eraseAccount(this.state.getState().account),
       onReachabilityChange: (isReachable) => this.state.setState({ isOffline: !isReachable }),
       onAppOutdated: (outdatedError) => this.state.setState({ outdatedError })
     })
@@ -77,16 +78,23 @@ export class AppRuntime {
     await this.eraseAccount(account)
   }
 
-  /** Takes `account` because the server's end of the session may have cleared it from the state. */
-  async eraseAccount(account: AccountRuntime | null): Promise<void> {
-    await account?.stop()
-    await account?.erase()
-    await this.device.secrets.deleteSecret(SESSION_KEY)
-    this.state.setState({ session: null, account: null, hasSessionExpired: false })
+  /** Deletes the account on the server, then erases it from this phone. */
+  async deleteAccount(): Promise<void> {
+    const { account } = this.state.getState()
+    await this.api.request('delete', '/me')
+    await this.eraseAccount(account)
   }
 
   async updateUser(changes: Schemas['PatchedProfileRequest']): Promise<void> {
     await this.storeUser(await this.api.request('patch', '/me', { body: changes }))
+  }
+
+  /** Takes `account` because the server's end of the session may have cleared it from the state. */
+  private async eraseAccount(account: AccountRuntime | null): Promise<void> {
+    await account?.stop()
+    await account?.erase()
+    await this.device.secrets.deleteSecret(SESSION_KEY)
+    this.state.setState({ session: null, account: null, hasSessionExpired: false })
   }
 
   private async loadStoredState(): Promise<void> {

@@ -36,6 +36,7 @@ export class SimulatedPhone {
       getTokens: () => session,
       onTokensRefreshed: async () => undefined,
       onSessionExpired: async () => undefined,
+      onAccountDeleted: async () => undefined,
       onReachabilityChange: () => undefined,
       onAppOutdated: () => undefined
     })

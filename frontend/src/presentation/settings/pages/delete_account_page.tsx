@@ -5,11 +5,10 @@ import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useDevice } from '@/platform/device_context'
-import { useAccount, useUser } from '@/sync/hooks/use_account'
+import { useUser } from '@/sync/hooks/use_account'
 import { useHouseholds } from '@/sync/hooks/use_household'
 import { useOutboxEdits } from '@/sync/hooks/use_outbox'
 import { useRuntime } from '@/sync/hooks/use_runtime'
-import { deleteAccount } from '@/sync/session/delete_account'
 
 import { PageIntro } from '../../components/page_intro'
 import { Banner } from '../../components/banner'
@@ -28,7 +27,6 @@ export function DeleteAccountPage({ navigation }: PageProps<'DeleteAccount'>): R
   const { t } = useTranslation('settings')
   const { billing } = useDevice()
   const runtime = useRuntime()
-  const account = useAccount()
   const user = useUser()
   const confirm = useConfirm()
   const pendingEditCount = useOutboxEdits().length
@@ -42,9 +40,7 @@ export function DeleteAccountPage({ navigation }: PageProps<'DeleteAccount'>): R
   const openSubscriptions = useAction(() => billing.openSubscriptionManagement())
   const deletion = useAction(async () => {
     setFailureMessage(null)
-    await deleteAccount(runtime, account).catch((error: unknown) =>
-      setFailureMessage(describeError(error))
-    )
+    await runtime.deleteAccount().catch((error: unknown) => setFailureMessage(describeError(error)))
   })
 
   async function confirmDeletion(): Promise<void> {
