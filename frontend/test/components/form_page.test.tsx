@@ -1,6 +1,7 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native'
+import { AccessibilityInfo } from 'react-native'
 import { object } from 'yup'
 
 import { ApiError } from '@/api/api_error'
@@ -11,6 +12,7 @@ import * as rules from '@/presentation/components/form/form_rules'
 import { SelectField } from '@/presentation/components/form/select_field'
 import { TagListField } from '@/presentation/components/form/tag_list_field'
 import { TextField } from '@/presentation/components/form/text_field'
+import { TextInputField } from '@/presentation/components/form/text_input_field'
 import { UiProvider } from '@/presentation/components/ui_provider'
 
 import { createFakeDevice } from '../fakes/fake_device'
@@ -181,5 +183,58 @@ describe('FormPage', () => {
     await pressControl(/.+/, 'radio')
 
     expect(screen.getByRole('button', { name: 'Ciudad: Medellín' })).toBeOnTheScreen()
+  })
+})
+
+describe('the announcement of field errors', () => {
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility)
+  const nameAnnouncement = 'Nombre: Completa este campo.'
+
+  beforeEach(() => announce.mockClear())
+
+  it('says only the first of several errors, with its label', async () => {
+    renderForm()
+    await typeText('Alergias', 'a'.repeat(121))
+    await pressControl('Guardar')
+
+    expect(await screen.findAllByRole('alert')).toHaveLength(2)
+    expect(announce.mock.calls).toEqual([[nameAnnouncement]])
+  })
+
+  it('is repeated when the next submit fails too', async () => {
+    renderForm()
+    await pressControl('Guardar')
+    await pressControl('Guardar')
+
+    expect(announce.mock.calls).toEqual([[nameAnnouncement], [nameAnnouncement]])
+  })
+
+  it('is not repeated while another field is edited', async () => {
+    renderForm()
+    await pressControl('Guardar')
+    await typeText('Alergias', 'pollo')
+
+    expect(announce).toHaveBeenCalledTimes(1)
+  })
+
+  it("says the server's field error", async () => {
+    const body = { code: 'invalid', message: 'Revisa los datos.', fields: { name: 'Ya existe.' } }
+    renderForm(jest.fn().mockRejectedValue(new ApiError(400, body)))
+    await typeText('Nombre', 'Toby')
+    await pressControl('Guardar')
+
+    expect(announce.mock.calls).toEqual([['Nombre: Ya existe.']])
+  })
+
+  it('says the error of a field outside a FormPage', () => {
+    render(<TextInputField label="Correo" error="Revisa el correo." />)
+
+    expect(announce.mock.calls).toEqual([['Correo: Revisa el correo.']])
+  })
+
+  it('has no live region, which Android would say too', () => {
+    render(<TextInputField label="Correo" error="Revisa el correo." />)
+
+    expect(screen.getByRole('alert')).not.toHaveProp('aria-live')
   })
 })

@@ -1,4 +1,4 @@
-import { useFormik } from 'formik'
+import { FormikProvider, useFormik } from 'formik'
 import { useRef, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, type ScrollView } from 'react-native'
@@ -82,27 +82,29 @@ export function ConsentPage(): ReactElement {
         title={t('consent.title')}
         message={t('consent.message', { email: user.email })}
       />
-      <Card>
-        <TextInputField
-          label={t('consent.name')}
-          isRequired
-          hint={t('consent.nameHint')}
-          error={errors.displayName}
-          value={form.values.displayName}
-          onChangeText={(text) => void form.setFieldValue('displayName', text)}
-          autoCapitalize="words"
-          autoComplete="given-name"
-          returnKeyType="done"
-        />
-        <Field error={errors.hasConsented}>
-          <Checkbox
-            label={t('consent.checkbox')}
-            isChecked={form.values.hasConsented}
-            onChange={(isChecked) => void form.setFieldValue('hasConsented', isChecked)}
+      <FormikProvider value={form}>
+        <Card>
+          <TextInputField
+            label={t('consent.name')}
+            isRequired
+            hint={t('consent.nameHint')}
+            error={errors.displayName}
+            value={form.values.displayName}
+            onChangeText={(text) => void form.setFieldValue('displayName', text)}
+            autoCapitalize="words"
+            autoComplete="given-name"
+            returnKeyType="done"
           />
-        </Field>
-        <LegalLinks />
-      </Card>
+          <Field error={errors.hasConsented}>
+            <Checkbox
+              label={t('consent.checkbox')}
+              isChecked={form.values.hasConsented}
+              onChange={(isChecked) => void form.setFieldValue('hasConsented', isChecked)}
+            />
+          </Field>
+          <LegalLinks />
+        </Card>
+      </FormikProvider>
     </Page>
   )
 }

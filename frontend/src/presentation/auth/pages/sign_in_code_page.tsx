@@ -84,7 +84,7 @@ export function SignInCodePage({ route }: PageProps<'SignInCode'>): ReactElement
         message={t('code.message', { email })}
       />
       <Card>
-        <Field error={errorMessage}>
+        <Field announcedLabel={t('code.label')} error={errorMessage}>
           <CodeInput
             label={t('code.label')}
             code={code}

@@ -7,7 +7,7 @@ import { useFormField } from './use_form_field'
 export function CheckboxField({ name, label, hint }: FormFieldProps): ReactElement {
   const { value, setValue, error, anchorRef } = useFormField<boolean>(name)
   return (
-    <Field ref={anchorRef} hint={hint} error={error}>
+    <Field ref={anchorRef} announcedLabel={label} hint={hint} error={error}>
       <Checkbox label={label} isChecked={value} onChange={setValue} />
     </Field>
   )

@@ -6,9 +6,12 @@ import { colors } from '@/theme/tokens'
 
 import { AppText } from '../app_text'
 import { Note } from '../note'
+import { useErrorAnnouncement } from './use_error_announcement'
 
 export interface FieldProps {
   label?: string
+  /** Names a control that shows no `label` above it, in the announcement of `error`. */
+  announcedLabel?: string
   isRequired?: boolean
   hint?: string
   error?: string
@@ -25,7 +28,17 @@ export interface FormFieldProps {
 }
 
 /** Lays out a control with its label above and its error or hint below. */
-export function Field({ label, isRequired, hint, error, ref, children }: FieldProps): ReactElement {
+export function Field({
+  label,
+  announcedLabel = label,
+  isRequired,
+  hint,
+  error,
+  ref,
+  children
+}: FieldProps): ReactElement {
+  useErrorAnnouncement(announcedLabel, error)
+
   return (
     <View ref={ref} style={styles.field}>
       {!!label && (
@@ -40,7 +53,8 @@ export function Field({ label, isRequired, hint, error, ref, children }: FieldPr
       )}
       {children}
       {error ? (
-        <View accessible role="alert" aria-live="polite">
+        // No aria-live: iOS ignores it, and Android would repeat the announcement.
+        <View accessible role="alert">
           <Note text={error} icon={CircleAlert} color={colors.danger} />
         </View>
       ) : (

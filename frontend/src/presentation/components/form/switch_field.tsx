@@ -15,7 +15,7 @@ interface SwitchFieldProps extends FormFieldProps {
 export function SwitchField({ name, label, hint, icon, tone }: SwitchFieldProps): ReactElement {
   const { value, setValue, error, anchorRef } = useFormField<boolean>(name)
   return (
-    <Field ref={anchorRef} error={error}>
+    <Field ref={anchorRef} announcedLabel={label} error={error}>
       <MenuSwitchRow
         title={label}
         subtitle={hint}
