@@ -6,6 +6,7 @@ import { navigationRef } from '@/app/navigation_ref'
 import { version as appVersion } from '../../package.json'
 import { createBrowserDevice } from '../fakes/browser/browser_device'
 import { keepCoveredScreensSized } from './covered_screens'
+import { simulateFontScale } from './font_scale'
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? `http://${location.hostname}:8000`
 const config = { apiUrl, appVersion }
@@ -13,6 +14,7 @@ const device = createBrowserDevice(apiUrl, window.initialDeviceScript)
 window.previewDevice = device
 window.previewNavigation = navigationRef
 keepCoveredScreensSized()
+if (window.initialFontScale) simulateFontScale(window.initialFontScale)
 performance.mark('app-loaded')
 
 export function PreviewApp(): ReactElement {

@@ -12,6 +12,11 @@ export { expect }
 /** A spinner or a camera preview never settles, so the comparisons are bounded. */
 const MAXIMUM_ATTEMPT_COUNT = 6
 
+export interface ScreenshotOptions {
+  /** The simulated system font size; 2 is 200%. */
+  fontScale: number
+}
+
 interface CaptureOptions {
   /** Makes the window tall enough for the whole scrollable content. */
   isFullHeight?: boolean
@@ -47,7 +52,20 @@ async function takeFullHeightScreenshot(page: Page): Promise<Buffer> {
   return image
 }
 
-export const test = base.extend<ScreenshotFixtures>({
+export const test = base.extend<ScreenshotOptions & ScreenshotFixtures>({
+  fontScale: [1, { option: true }],
+
+  createContext: ({ createContext, fontScale }, use) =>
+    use(async (options) => {
+      const context = await createContext(options)
+      if (fontScale !== 1) {
+        await context.addInitScript((value) => {
+          window.initialFontScale = value
+        }, fontScale)
+      }
+      return context
+    }),
+
   capture: async ({}, use, { project, file }) => {
     const scenarioName = path.basename(file, '.screenshots.ts')
     const outputDirectory = path.join(
