@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { renderApp } from '../support/render_app'
 import {
@@ -88,6 +88,22 @@ describe('celebration', () => {
     server.records.putRow('stamps', buildStamp(newStamp))
 
     expect(await screen.findByTestId('stamp-celebration')).toHaveStyle({ pointerEvents: 'none' })
+  })
+
+  it("starts below the focused page's header", async () => {
+    const { server, user } = await openHome()
+    const setHeaderHeight = (y: number) =>
+      fireEvent(screen.getByTestId('page-body'), 'layout', { nativeEvent: { layout: { y } } })
+    setHeaderHeight(100)
+    await user.press(screen.getByTestId('pet-card'))
+    await screen.findByRole('button', { name: 'Back' })
+    setHeaderHeight(52)
+
+    server.records.putRow('stamps', buildStamp(newStamp))
+    expect(await screen.findByTestId('stamp-celebration')).toHaveStyle({ top: 56 })
+
+    await user.press(screen.getByRole('button', { name: 'Back' }))
+    expect(screen.getByTestId('stamp-celebration')).toHaveStyle({ top: 104 })
   })
 
   it('is not repeated after a restart', async () => {

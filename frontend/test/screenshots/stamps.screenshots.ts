@@ -62,6 +62,12 @@ test('celebration', async ({ server, openPhone, capture }) => {
   await household.createRecord('vaccines', { pet_id: pet.id })
   await expect(page.getByTestId('stamp-celebration')).toBeVisible()
   await capture(page, 'celebration')
+
+  await expect(page.getByTestId('stamp-celebration')).toBeHidden()
+  await page.getByTestId('pet-card').click()
+  await household.createRecord('weights', { pet_id: pet.id })
+  await expect(page.getByTestId('stamp-celebration')).toBeVisible()
+  await capture(page, 'celebration_on_pet_record')
 })
 
 test('every stamp of the catalog', async ({ server, openPhone, capture, t }) => {

@@ -8,6 +8,7 @@ import { PageFooter } from './page_footer'
 import { PageHeader, type PageHeaderProps } from './page_header'
 import { PageBottomPaddingContext } from './page_padding_context'
 import { useBottomInset } from './use_bottom_inset'
+import { usePublishBodyTop } from './use_focused_body_top'
 import { useRefreshControl } from './use_refresh_control'
 
 interface PageProps extends PageHeaderProps {
@@ -39,6 +40,7 @@ export function Page({
 }: PageProps): ReactElement {
   const refreshControl = useRefreshControl(onRefresh)
   const bottomInset = useBottomInset()
+  const publishBodyTop = usePublishBodyTop()
   const uncoveredInset = footer ? 0 : bottomInset
   const paddingBottom = uncoveredInset + (fab ? FAB_CLEARANCE : spacing.lg)
 
@@ -52,7 +54,7 @@ export function Page({
     >
       {header === undefined ? <PageHeader {...headerProps} /> : header}
       {subheader}
-      <View style={styles.body}>
+      <View testID="page-body" onLayout={publishBodyTop} style={styles.body}>
         {body === 'scroll' ? (
           <ScrollView
             ref={scrollViewRef}

@@ -13,7 +13,7 @@ import { useHasLargeText, useScaledWidth } from '../../components/use_scaled_wid
 import { HouseholdSwitcher } from '../../household/components/household_switcher'
 
 /** Below this scaled width, the household's name has a line of its own. */
-export const MINIMUM_INLINE_HEADING_WIDTH = 360
+const MINIMUM_INLINE_HEADING_WIDTH = 360
 
 export function HomeHeading(): ReactNode {
   const { formatDate } = useFormatters()

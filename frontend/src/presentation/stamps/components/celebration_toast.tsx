@@ -2,7 +2,6 @@ import { useEffect, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AccessibilityInfo, StyleSheet, View } from 'react-native'
 import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import type { Stamp } from '@/domain/records'
 import { useLanguage } from '@/i18n/use_formatters'
@@ -11,14 +10,13 @@ import { usePet } from '@/sync/hooks/use_household'
 import { BAR_MAXIMUM_FONT_SCALE, colors, radius, shadows, spacing } from '@/theme/tokens'
 
 import { AppText } from '../../components/app_text'
-import { useScaledWidth } from '../../components/use_scaled_width'
-import { MINIMUM_INLINE_HEADING_WIDTH } from '../../home/components/home_heading'
+import { useFocusedBodyTop } from '../../components/use_focused_body_top'
 import { StampArtwork } from './stamp_artwork'
 import { StampImprint } from './stamp_imprint'
 
 const STAMP_SIZE = 44
-/** Leaves the emergency button of Home's header visible. */
-const RIGHT_INSET = 160
+/** Leaves the button at the end of a row visible, such as a dose's Give. */
+const RIGHT_INSET = 128
 
 interface CelebrationToastProps {
   stamp: Stamp
@@ -26,13 +24,11 @@ interface CelebrationToastProps {
   otherCount: number
 }
 
-/** Covers only part of the header and takes no touches, so it never blocks Give or a call. */
+/** Sits below the header and takes no touches, so it never blocks Back, Give or a call. */
 export function CelebrationToast({ stamp, otherCount }: CelebrationToastProps): ReactNode {
   const { t } = useTranslation('stamps')
   const language = useLanguage()
-  const insets = useSafeAreaInsets()
-  // In a stacked heading the emergency button is on the second line, below the toast.
-  const right = useScaledWidth() < MINIMUM_INLINE_HEADING_WIDTH ? spacing.sm : RIGHT_INSET
+  const bodyTop = useFocusedBodyTop()
   const pet = usePet(stamp.pet_id)
   const definition = useCatalog().stamps.find(({ code }) => code === stamp.code)
   const heading =
@@ -52,16 +48,16 @@ export function CelebrationToast({ stamp, otherCount }: CelebrationToastProps): 
       testID="stamp-celebration"
       entering={FadeInUp.duration(180)}
       exiting={FadeOut.duration(180)}
-      style={[styles.toast, { top: insets.top + 2, right }]}
+      style={[styles.toast, { top: bodyTop + spacing.xs }]}
     >
       <StampImprint size={STAMP_SIZE}>
         <StampArtwork definition={definition} size={STAMP_SIZE} />
       </StampImprint>
       <View style={styles.texts}>
-        <AppText variant="small" numberOfLines={2} maxFontSizeMultiplier={BAR_MAXIMUM_FONT_SCALE}>
+        <AppText variant="small" maxFontSizeMultiplier={BAR_MAXIMUM_FONT_SCALE}>
           {heading}
         </AppText>
-        <AppText variant="label" numberOfLines={3} maxFontSizeMultiplier={BAR_MAXIMUM_FONT_SCALE}>
+        <AppText variant="label" maxFontSizeMultiplier={BAR_MAXIMUM_FONT_SCALE}>
           {definition.title[language]}
         </AppText>
       </View>
@@ -73,11 +69,12 @@ const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
     left: spacing.sm,
+    right: RIGHT_INSET,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: 56,
-    paddingVertical: 2,
+    paddingVertical: spacing.xs,
     paddingHorizontal: spacing.sm,
     borderRadius: radius.card,
     backgroundColor: colors.card,
