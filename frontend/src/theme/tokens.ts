@@ -111,3 +111,9 @@ export const MINIMUM_TOUCH_SIZE = 44
 
 /** Limit for text in navigation bars, which cannot grow with the system font size. */
 export const BAR_MAXIMUM_FONT_SCALE = 1.3
+
+/** Limit for all other text. */
+export const MAXIMUM_FONT_SCALE = 2
+
+/** Titles stop growing at this size: above it, a long name or an amount no longer fits a line. */
+export const MAXIMUM_FONT_SIZE = 38

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { Text, type TextProps, type TextStyle } from 'react-native'
 
-import { colors, typography } from '@/theme/tokens'
+import { colors, MAXIMUM_FONT_SCALE, MAXIMUM_FONT_SIZE, typography } from '@/theme/tokens'
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof typography
@@ -16,9 +16,10 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
+  const { fontSize } = typography[variant]
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={Math.min(MAXIMUM_FONT_SCALE, MAXIMUM_FONT_SIZE / fontSize)}
       {...textProps}
       style={[typography[variant], { color, textAlign: align }, style]}
     />

@@ -90,6 +90,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minHeight: MINIMUM_TOUCH_SIZE,
     minWidth: MINIMUM_TOUCH_SIZE,
+    paddingVertical: spacing.md,
     marginTop: -spacing.xs,
     marginBottom: -spacing.md
   },

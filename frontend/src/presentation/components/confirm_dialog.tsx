@@ -9,6 +9,7 @@ import { AppText } from './app_text'
 import { Button } from './button'
 import { Illustration } from './illustrations/illustration'
 import type { ConfirmOptions } from './use_confirm'
+import { useHasLargeText } from './use_scaled_width'
 
 interface ConfirmDialogProps extends ConfirmOptions {
   onAnswer: (isConfirmed: boolean) => void
@@ -24,15 +25,20 @@ export function ConfirmDialog({
   onAnswer
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation()
+  const hasLargeText = useHasLargeText()
   return (
     <Modal
       visible
       onDismiss={() => onAnswer(false)}
       overlayAccessibilityLabel={t('actions.close')}
-      contentContainerStyle={styles.dialog}
+      contentContainerStyle={[styles.dialog, hasLargeText && styles.wideDialog]}
     >
-      <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
-        {illustration && <Illustration name={illustration} width={168} />}
+      <ScrollView
+        role="alertdialog"
+        aria-label={title}
+        contentContainerStyle={[styles.content, hasLargeText && styles.wideContent]}
+      >
+        {illustration && !hasLargeText && <Illustration name={illustration} width={168} />}
         <AppText variant="section" role="heading" align="center">
           {title}
         </AppText>
@@ -71,5 +77,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card
   },
   content: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.lg },
+  wideDialog: { width: '94%' },
+  wideContent: { paddingHorizontal: spacing.lg },
   buttons: { gap: spacing.xs, marginTop: spacing.md }
 })

@@ -12,6 +12,7 @@ import { BAR_MAXIMUM_FONT_SCALE, colors, MINIMUM_TOUCH_SIZE, spacing } from '@/t
 import { AppText } from './app_text'
 import { IconButton } from './icon_button'
 import { PageNoticeContext } from './page_notice_context'
+import { useHasLargeText } from './use_scaled_width'
 
 export interface HeaderAction {
   icon: LucideIcon
@@ -40,6 +41,7 @@ export function PageHeader({
   const navigation = useNavigation()
   const insets = useSafeAreaInsets()
   const notice = useContext(PageNoticeContext)
+  const hasLargeText = useHasLargeText()
   const isRoot = leading === 'none'
   // Beside several actions a centred title has no room, so it starts at the leading button.
   const isCentered = !isRoot && actions.length <= 1
@@ -68,7 +70,7 @@ export function PageHeader({
                 variant={isRoot ? 'title' : 'section'}
                 color={colors.onPrimary}
                 align={isCentered ? 'center' : 'left'}
-                numberOfLines={2}
+                numberOfLines={hasLargeText ? 4 : 2}
                 maxFontSizeMultiplier={BAR_MAXIMUM_FONT_SCALE}
               >
                 {title}

@@ -53,7 +53,7 @@ export function RecordRow({
   const isNarrow = useScaledWidth() < MINIMUM_INLINE_WIDTH
   const hasLargeText = useHasLargeText()
   const isStacked = hasShortTrailing ? hasLargeText : isNarrow
-  const tileIcon = hasShortTrailing && isNarrow ? undefined : icon
+  const tileIcon = hasLargeText || (hasShortTrailing && isNarrow) ? undefined : icon
   const textColor = variant === 'overdue' ? colors.danger : colors.text
 
   const content = (

@@ -4,10 +4,11 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, TextInput, View } from 'react-native'
 
-import { colors, radius, spacing } from '@/theme/tokens'
+import { colors, MAXIMUM_FONT_SCALE, radius, spacing } from '@/theme/tokens'
 
 import { inputStyles } from './form/input_styles'
 import { IconButton } from './icon_button'
+import { useHasLargeText } from './use_scaled_width'
 
 interface SearchFieldProps {
   value: string
@@ -17,18 +18,19 @@ interface SearchFieldProps {
 
 export function SearchField({ value, onChange, label }: SearchFieldProps): ReactElement {
   const { t } = useTranslation()
+  const hasLargeText = useHasLargeText()
   return (
     <View style={[inputStyles.frame, styles.frame]}>
       <Search color={colors.textSecondary} size={20} />
       <TextInput
         aria-label={label}
-        placeholder={label}
+        placeholder={hasLargeText ? t('actions.search') : label}
         placeholderTextColor={colors.textSecondary}
         value={value}
         onChangeText={onChange}
         autoCorrect={false}
         returnKeyType="search"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
         style={inputStyles.input}
       />
       {value !== '' && (

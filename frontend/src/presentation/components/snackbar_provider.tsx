@@ -8,13 +8,15 @@ import { colors, MINIMUM_TOUCH_SIZE, radius, shadows, spacing } from '@/theme/to
 import { AppText } from './app_text'
 import { Touchable } from './touchable'
 import { useFocusedFabCount } from './use_focused_fab_count'
+import { useHasLargeText } from './use_scaled_width'
 import { SnackbarContext, type SnackbarOptions } from './use_snackbar'
 
 const DURATION_MS = 4000
 const DURATION_WITH_ACTION_MS = 8000
 /** Clears the tab bar and a page's footer button. */
 const BOTTOM_OFFSET = 84
-const BOTTOM_OFFSET_ABOVE_FAB = 148
+/** Also clears a Fab, or a footer button with two lines of large text. */
+const RAISED_BOTTOM_OFFSET = 148
 
 interface SnackbarProviderProps {
   children: ReactNode
@@ -23,7 +25,9 @@ interface SnackbarProviderProps {
 export function SnackbarProvider({ children }: SnackbarProviderProps): ReactElement {
   const [snackbar, setSnackbar] = useState<SnackbarOptions | null>(null)
   const insets = useSafeAreaInsets()
-  const bottomOffset = useFocusedFabCount() > 0 ? BOTTOM_OFFSET_ABOVE_FAB : BOTTOM_OFFSET
+  const hasFab = useFocusedFabCount() > 0
+  const hasLargeText = useHasLargeText()
+  const bottomOffset = hasFab || hasLargeText ? RAISED_BOTTOM_OFFSET : BOTTOM_OFFSET
   const action = snackbar?.action
 
   useEffect(() => {
@@ -40,13 +44,17 @@ export function SnackbarProvider({ children }: SnackbarProviderProps): ReactElem
       {snackbar && (
         <View role="status" style={[styles.layer, { bottom: insets.bottom + bottomOffset }]}>
           <Animated.View entering={FadeInDown.duration(180)}>
-            <View style={styles.snackbar}>
-              <AppText variant="label" color={colors.onPrimary} style={styles.message}>
+            <View style={[styles.snackbar, !hasLargeText && styles.inline]}>
+              <AppText
+                variant="label"
+                color={colors.onPrimary}
+                style={[styles.message, !hasLargeText && styles.inlineMessage]}
+              >
                 {snackbar.message}
               </AppText>
               {action && (
                 <Touchable
-                  style={styles.action}
+                  style={[styles.action, hasLargeText && styles.stackedAction]}
                   onPress={() => {
                     setSnackbar(null)
                     action.onPress()
@@ -68,14 +76,14 @@ export function SnackbarProvider({ children }: SnackbarProviderProps): ReactElem
 const styles = StyleSheet.create({
   layer: { position: 'absolute', left: spacing.lg, right: spacing.lg },
   snackbar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
     paddingHorizontal: spacing.lg,
     borderRadius: radius.row,
     backgroundColor: colors.inverseSurface,
     ...shadows.floating
   },
-  message: { flex: 1, paddingVertical: 14 },
-  action: { minHeight: MINIMUM_TOUCH_SIZE, minWidth: MINIMUM_TOUCH_SIZE, justifyContent: 'center' }
+  inline: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  message: { paddingVertical: 14 },
+  inlineMessage: { flex: 1 },
+  action: { minHeight: MINIMUM_TOUCH_SIZE, minWidth: MINIMUM_TOUCH_SIZE, justifyContent: 'center' },
+  stackedAction: { alignSelf: 'flex-end', marginBottom: spacing.sm }
 })

@@ -61,12 +61,21 @@ export function AgendaCalendar({ selectedDate, onSelect, events }: AgendaCalenda
   return (
     <View style={styles.calendar}>
       <View style={styles.heading}>
-        <AppText variant="button" role="heading" style={styles.title}>
+        <AppText
+          variant="button"
+          role="heading"
+          maxFontSizeMultiplier={BAR_MAXIMUM_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </AppText>
         {selectedDate !== today && (
           <Touchable onPress={() => onSelect(today)} style={styles.control}>
-            <AppText variant="label" color={colors.link}>
+            <AppText
+              variant="label"
+              color={colors.link}
+              maxFontSizeMultiplier={BAR_MAXIMUM_FONT_SCALE}
+            >
               {t('today')}
             </AppText>
           </Touchable>

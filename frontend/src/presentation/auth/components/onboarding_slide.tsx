@@ -9,6 +9,7 @@ import { Illustration } from '../../components/illustrations/illustration'
 import { RECORD_ICONS } from '../../components/record_icons'
 import { RecordRow } from '../../components/record_row'
 import { useHasTallViewport } from '../../components/use_has_tall_viewport'
+import { useHasLargeText } from '../../components/use_scaled_width'
 
 export const SLIDE_NAMES = ['record', 'reminders', 'family'] as const
 
@@ -28,13 +29,14 @@ export function OnboardingSlide({ name, width, isCurrent }: OnboardingSlideProps
   const { t } = useTranslation('auth')
   const { height } = useWindowDimensions()
   const hasTallViewport = useHasTallViewport()
+  const hasLargeText = useHasLargeText()
   const { illustration, kind } = ARTWORK[name]
 
   return (
     <ScrollView aria-hidden={!isCurrent} style={{ width }} contentContainerStyle={styles.slide}>
       <View aria-hidden>
         <Illustration name={illustration} width={Math.min(width - spacing.xxl, height * 0.38)} />
-        {hasTallViewport && (
+        {hasTallViewport && !hasLargeText && (
           <View style={styles.example}>
             <RecordRow
               tone={kind}

@@ -1,9 +1,10 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react'
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native'
 
-import { colors, spacing } from '@/theme/tokens'
+import { colors, MAXIMUM_FONT_SCALE, spacing } from '@/theme/tokens'
 
 import { AppText } from '../app_text'
+import { useHasLargeText } from '../use_scaled_width'
 import { Field } from './field'
 import { inputStyles } from './input_styles'
 
@@ -25,6 +26,7 @@ export function TextInputField({
   label,
   isRequired,
   hint,
+  placeholder,
   error,
   suffix,
   accessory,
@@ -35,9 +37,12 @@ export function TextInputField({
   ...inputProps
 }: TextInputFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false)
+  // An input clips its placeholder, so with large text it joins the hint, which wraps.
+  const hasLargeText = useHasLargeText()
+  const shownHint = hasLargeText ? [placeholder, hint].filter(Boolean).join('\n') : hint
 
   return (
-    <Field ref={anchorRef} label={label} isRequired={isRequired} hint={hint} error={error}>
+    <Field ref={anchorRef} label={label} isRequired={isRequired} hint={shownHint} error={error}>
       <View
         style={[
           inputStyles.frame,
@@ -47,9 +52,10 @@ export function TextInputField({
       >
         <TextInput
           aria-label={label}
+          placeholder={hasLargeText ? undefined : placeholder}
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.accent}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true)

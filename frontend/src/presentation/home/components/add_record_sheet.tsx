@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native'
 
 import { useActivePets, useHousehold } from '@/sync/hooks/use_household'
 import { colors, spacing } from '@/theme/tokens'
@@ -16,12 +16,19 @@ import { LOGGED_TYPES, RECORD_KINDS, type LoggedType } from '../../records/recor
 import { SheetChoice } from './sheet_choice'
 
 const AVATAR_SIZE = 56
+const PET_WIDTH = 84
 /** Below this scaled width, the longest type name does not fit in a third of the sheet. */
 const MINIMUM_THREE_COLUMN_WIDTH = 315
+const MINIMUM_TWO_COLUMN_WIDTH = 210
 
 interface AddRecordSheetProps {
   isOpen: boolean
   onClose(): void
+}
+
+function getTypeStyle(scaledWidth: number): ViewStyle {
+  if (scaledWidth >= MINIMUM_THREE_COLUMN_WIDTH) return styles.third
+  return scaledWidth >= MINIMUM_TWO_COLUMN_WIDTH ? styles.half : styles.whole
 }
 
 /** Asks for the pet and then for the record type. */
@@ -32,7 +39,9 @@ export function AddRecordSheet({ isOpen, onClose }: AddRecordSheetProps): ReactN
   const pets = useActivePets()
   const addPet = useAddPet()
   const [chosenPetId, setChosenPetId] = useState<string | null>(null)
-  const hasThreeColumns = useScaledWidth() >= MINIMUM_THREE_COLUMN_WIDTH
+  const { fontScale } = useWindowDimensions()
+  const petStyle = { width: PET_WIDTH * Math.max(1, fontScale) }
+  const typeStyle = getTypeStyle(useScaledWidth())
   const pet = pets.find(({ id }) => id === chosenPetId) ?? pets[0]
   if (!pet) return null
 
@@ -60,13 +69,13 @@ export function AddRecordSheet({ isOpen, onClose }: AddRecordSheetProps): ReactN
             label={option.name}
             isSelected={option.id === pet.id}
             onPress={() => setChosenPetId(option.id)}
-            style={styles.pet}
+            style={petStyle}
           >
             <PetPhoto pet={option} size={AVATAR_SIZE} />
           </SheetChoice>
         ))}
         {isOwner && (
-          <SheetChoice label={t('add.newPet')} onPress={openPetForm} style={styles.pet}>
+          <SheetChoice label={t('add.newPet')} onPress={openPetForm} style={petStyle}>
             <View style={styles.addCircle}>
               <Plus color={colors.primary} size={24} />
             </View>
@@ -79,7 +88,7 @@ export function AddRecordSheet({ isOpen, onClose }: AddRecordSheetProps): ReactN
             key={recordType}
             label={t(`records:types.${recordType}.name`)}
             onPress={() => openRecordForm(recordType, pet.id)}
-            style={hasThreeColumns ? styles.third : styles.half}
+            style={typeStyle}
           >
             <IconTile {...RECORD_KINDS[recordType]} size={48} />
           </SheetChoice>
@@ -92,7 +101,6 @@ export function AddRecordSheet({ isOpen, onClose }: AddRecordSheetProps): ReactN
 const styles = StyleSheet.create({
   fullWidth: { marginHorizontal: -spacing.lg },
   pets: { paddingHorizontal: spacing.lg },
-  pet: { width: 84 },
   addCircle: {
     width: AVATAR_SIZE,
     height: AVATAR_SIZE,
@@ -111,5 +119,12 @@ const styles = StyleSheet.create({
     borderTopColor: colors.divider
   },
   third: { width: '33.3%', borderWidth: 0 },
-  half: { width: '50%', borderWidth: 0 }
+  half: { width: '50%', borderWidth: 0 },
+  whole: {
+    width: '100%',
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderWidth: 0
+  }
 })

@@ -6,6 +6,7 @@ import { colors, radius, shadows, spacing } from '@/theme/tokens'
 
 import { AppText } from '../../components/app_text'
 import { Touchable } from '../../components/touchable'
+import { useHasLargeText } from '../../components/use_scaled_width'
 import { useAppNavigation } from '../../navigation/use_app_navigation'
 import { PetPhoto } from '../../records/components/pet_photo'
 import { usePetLabels } from '../../records/use_pet_labels'
@@ -24,6 +25,7 @@ interface PetCardProps {
 export function PetCard({ pet, isWide = false, minWidth }: PetCardProps): ReactNode {
   const navigation = useAppNavigation()
   const { fontScale } = useWindowDimensions()
+  const hasLargeText = useHasLargeText()
   const { species, age } = usePetLabels(pet)
   const status = usePetStatusText(pet)
 
@@ -40,7 +42,7 @@ export function PetCard({ pet, isWide = false, minWidth }: PetCardProps): ReactN
       <View style={isWide ? styles.wideIdentity : styles.identity}>
         <PetPhoto pet={pet} size={56} />
         <View style={styles.names}>
-          <AppText variant="section" numberOfLines={1}>
+          <AppText variant="section" numberOfLines={hasLargeText ? undefined : 1}>
             {pet.name}
           </AppText>
           <AppText variant="caption">{[species, age].filter(Boolean).join(' · ')}</AppText>

@@ -5,6 +5,7 @@ import { radius, spacing, tones } from '@/theme/tokens'
 
 import { AppText } from '../../components/app_text'
 import { Skeleton } from '../../components/skeleton'
+import { useHasLargeText } from '../../components/use_scaled_width'
 import type { PetStatusText } from '../use_pet_status_text'
 
 interface PetStatusTileProps {
@@ -12,13 +13,19 @@ interface PetStatusTileProps {
 }
 
 export function PetStatusTile({ status }: PetStatusTileProps): ReactNode {
+  const hasLargeText = useHasLargeText()
   if (!status) return <Skeleton height={48} borderRadius={radius.input} />
   const { color, tint } = tones[status.tone]
   return (
     <View style={[styles.tile, { backgroundColor: tint }]}>
       <View style={styles.titleRow}>
         <status.icon color={color} size={15} />
-        <AppText variant="captionMedium" color={color} numberOfLines={1} style={styles.title}>
+        <AppText
+          variant="captionMedium"
+          color={color}
+          numberOfLines={hasLargeText ? undefined : 1}
+          style={styles.title}
+        >
           {status.title}
         </AppText>
       </View>

@@ -5,6 +5,7 @@ import { colors, radius, spacing } from '@/theme/tokens'
 
 import { AppText } from '../../components/app_text'
 import { Touchable } from '../../components/touchable'
+import { useHasLargeText } from '../../components/use_scaled_width'
 
 interface SheetChoiceProps {
   label: string
@@ -22,6 +23,7 @@ export function SheetChoice({
   style,
   children
 }: SheetChoiceProps): ReactNode {
+  const hasLargeText = useHasLargeText()
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
@@ -31,7 +33,12 @@ export function SheetChoice({
       style={[styles.choice, isSelected && styles.selected, style]}
     >
       {children}
-      <AppText variant="captionMedium" color={colors.text} align="center" numberOfLines={2}>
+      <AppText
+        variant="captionMedium"
+        color={colors.text}
+        align="center"
+        numberOfLines={hasLargeText ? undefined : 2}
+      >
         {label}
       </AppText>
     </Touchable>

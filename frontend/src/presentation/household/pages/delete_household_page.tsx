@@ -16,6 +16,7 @@ import { TextInputField } from '../../components/form/text_input_field'
 import { MenuGroup } from '../../components/menu_group'
 import { MenuRow } from '../../components/menu_row'
 import { Page } from '../../components/page'
+import { useHasLargeText } from '../../components/use_scaled_width'
 import { useAction } from '../../errors/use_action'
 import type { PageProps } from '../../navigation/screen_definition'
 import { OnlineOnlyBanner } from '../components/online_only_banner'
@@ -34,6 +35,7 @@ export function DeleteHouseholdPage({ route }: PageProps<'DeleteHousehold'>): Re
   const { unsentEditsWarning, exitHousehold } = useExitHousehold(householdId)
   const [typedWord, setTypedWord] = useState('')
   const [error, setError] = useState<string>()
+  const hasLargeText = useHasLargeText()
   const word = t('deletion.word')
 
   const deletion = useAction(async (name: string) => {
@@ -51,33 +53,33 @@ export function DeleteHouseholdPage({ route }: PageProps<'DeleteHousehold'>): Re
   const { household, membership } = access
   const otherNames = members.filter(({ id }) => id !== membership.id).map((row) => row.display_name)
 
+  // With large text, a fixed footer this tall would not fit above the keyboard.
+  const confirmation = (
+    <>
+      <TextInputField
+        label={t('deletion.typeWord', { word })}
+        value={typedWord}
+        onChangeText={(text) => {
+          setTypedWord(text)
+          setError(undefined)
+        }}
+        error={error}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+      <Button
+        variant="danger"
+        icon={Trash2}
+        label={t('deletion.confirm')}
+        isLoading={deletion.isRunning}
+        onPress={() => deletion.run(household.name)}
+      />
+    </>
+  )
+
   return (
-    <Page
-      title={t('deletion.title')}
-      footer={
-        <>
-          <TextInputField
-            label={t('deletion.typeWord', { word })}
-            value={typedWord}
-            onChangeText={(text) => {
-              setTypedWord(text)
-              setError(undefined)
-            }}
-            error={error}
-            autoCapitalize="characters"
-            autoCorrect={false}
-            returnKeyType="done"
-          />
-          <Button
-            variant="danger"
-            icon={Trash2}
-            label={t('deletion.confirm')}
-            isLoading={deletion.isRunning}
-            onPress={() => deletion.run(household.name)}
-          />
-        </>
-      }
-    >
+    <Page title={t('deletion.title')} footer={!hasLargeText && confirmation}>
       <OnlineOnlyBanner />
       <Banner
         tone="danger"
@@ -103,6 +105,7 @@ export function DeleteHouseholdPage({ route }: PageProps<'DeleteHousehold'>): Re
         )}
       </MenuGroup>
       {household.plan !== 'free' && <Banner tone="warning" message={t('exit.subscription')} />}
+      {hasLargeText && confirmation}
     </Page>
   )
 }

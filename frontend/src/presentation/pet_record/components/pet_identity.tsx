@@ -6,6 +6,7 @@ import type { Pet } from '@/domain/records'
 import { colors, spacing } from '@/theme/tokens'
 
 import { AppText } from '../../components/app_text'
+import { useHasLargeText } from '../../components/use_scaled_width'
 import { PetPhoto } from '../../records/components/pet_photo'
 import { usePetLabels } from '../../records/use_pet_labels'
 import { SyncBadge } from '../../sync/components/sync_badge'
@@ -19,11 +20,12 @@ export function PetIdentity({ pet }: PetIdentityProps): ReactNode {
   const { t } = useTranslation('records')
   const { species, age } = usePetLabels(pet)
   const weight = useLatestWeightText(pet)
+  const hasLargeText = useHasLargeText()
   const sex = pet.sex === 'male' || pet.sex === 'female' ? t(`pet.sex.${pet.sex}`) : null
 
   return (
     <View style={styles.row}>
-      <PetPhoto pet={pet} size={76} hasRing />
+      <PetPhoto pet={pet} size={hasLargeText ? 56 : 76} hasRing />
       <View style={styles.text}>
         <AppText variant="title" color={colors.onPrimary} accessibilityRole="header">
           {pet.name}

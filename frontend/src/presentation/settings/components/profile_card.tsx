@@ -9,12 +9,14 @@ import { colors, spacing } from '@/theme/tokens'
 import { AppText } from '../../components/app_text'
 import { Card } from '../../components/card'
 import { MemberAvatar } from '../../components/member_avatar'
+import { useHasLargeText } from '../../components/use_scaled_width'
 import { useAppNavigation } from '../../navigation/use_app_navigation'
 
 export function ProfileCard(): ReactElement {
   const { t } = useTranslation('settings')
   const navigation = useAppNavigation()
   const { display_name: name, email } = useUser()
+  const hasLargeText = useHasLargeText()
 
   return (
     <Card
@@ -22,10 +24,14 @@ export function ProfileCard(): ReactElement {
       onPress={() => navigation.navigate('DisplayName')}
       style={styles.card}
     >
-      <MemberAvatar name={name} size={56} />
+      {!hasLargeText && <MemberAvatar name={name} size={56} />}
       <View style={styles.texts}>
         <AppText variant="section">{name}</AppText>
-        <AppText variant="caption" numberOfLines={1} ellipsizeMode="middle">
+        <AppText
+          variant="caption"
+          numberOfLines={hasLargeText ? undefined : 1}
+          ellipsizeMode="middle"
+        >
           {email}
         </AppText>
       </View>

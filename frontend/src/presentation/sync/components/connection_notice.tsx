@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { useIsOffline } from '@/sync/hooks/use_runtime'
-import { colors, spacing } from '@/theme/tokens'
+import { BAR_MAXIMUM_FONT_SCALE, colors, spacing } from '@/theme/tokens'
 
 import { AppText } from '../../components/app_text'
 
@@ -14,7 +14,12 @@ export function ConnectionNotice(): ReactNode {
   return (
     <View style={styles.bar} accessibilityLiveRegion="polite">
       <CloudOff color={colors.onPrimary} size={16} />
-      <AppText variant="captionMedium" color={colors.onPrimary} style={styles.text}>
+      <AppText
+        variant="captionMedium"
+        color={colors.onPrimary}
+        maxFontSizeMultiplier={BAR_MAXIMUM_FONT_SCALE}
+        style={styles.text}
+      >
         {t('offline')}
       </AppText>
     </View>
