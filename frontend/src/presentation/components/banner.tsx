@@ -4,9 +4,9 @@ import CircleCheck from 'lucide-react-native/icons/circle-check'
 import Info from 'lucide-react-native/icons/info'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import X from 'lucide-react-native/icons/x'
-import type { ReactElement } from 'react'
+import { useEffect, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native'
 
 import { MINIMUM_TOUCH_SIZE, radius, spacing, tones } from '@/theme/tokens'
 
@@ -42,6 +42,13 @@ export function Banner({
   const { t } = useTranslation()
   const { color, tint, defaultIcon } = APPEARANCES[tone]
   const Icon = icon ?? defaultIcon
+
+  // iOS ignores aria-live, and a failed save must not go unnoticed.
+  useEffect(() => {
+    if (tone !== 'danger' || Platform.OS !== 'ios') return
+    const announcement = title ? `${title}. ${message}` : message
+    AccessibilityInfo.announceForAccessibilityWithOptions(announcement, { queue: true })
+  }, [tone, title, message])
 
   return (
     <View

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native'
 import type { ReactElement } from 'react'
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native'
 
-import { colors, MINIMUM_TOUCH_SIZE, radius, spacing } from '@/theme/tokens'
+import { BAR_MAXIMUM_FONT_SCALE, colors, MINIMUM_TOUCH_SIZE, radius, spacing } from '@/theme/tokens'
 
 import { AppText } from './app_text'
 import { Touchable } from './touchable'
@@ -31,6 +31,8 @@ interface ButtonProps {
   icon?: LucideIcon
   isLoading?: boolean
   isDisabled?: boolean
+  /** Limits the label's growth with the system font size, where the width is fixed. */
+  isInBar?: boolean
   accessibilityLabel?: string
   style?: StyleProp<ViewStyle>
   testID?: string
@@ -44,6 +46,7 @@ export function Button({
   icon: Icon,
   isLoading = false,
   isDisabled = false,
+  isInBar = false,
   accessibilityLabel = label,
   style,
   testID
@@ -66,6 +69,7 @@ export function Button({
         color={text}
         align="center"
         style={styles.label}
+        {...(isInBar && { maxFontSizeMultiplier: BAR_MAXIMUM_FONT_SCALE })}
       >
         {label}
       </AppText>

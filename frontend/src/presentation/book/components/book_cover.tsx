@@ -7,7 +7,7 @@ import type { Appearance } from '@/domain/book_access'
 import type { Pet } from '@/domain/records'
 import { useHousehold } from '@/sync/hooks/use_household'
 import { bookThemes } from '@/theme/book_themes'
-import { fonts, radius, shadows } from '@/theme/tokens'
+import { BAR_MAXIMUM_FONT_SCALE, fonts, radius, shadows } from '@/theme/tokens'
 
 import { AppText } from '../../components/app_text'
 import { DecoratedPortrait } from './decorated_portrait'
@@ -34,7 +34,12 @@ export function BookCover({ pet, appearance, width, isMiniature }: BookCoverProp
   const unit = width / REFERENCE_WIDTH
   const nameSize =
     clamp(NAME_FIT_FACTOR / pet.name.length, NAME_FONT_SIZE.minimum, NAME_FONT_SIZE.maximum) * unit
-  const captionProps = { color: theme.secondaryInk, align: 'center', numberOfLines: 2 } as const
+  const captionProps = {
+    color: theme.secondaryInk,
+    align: 'center',
+    numberOfLines: 2,
+    maxFontSizeMultiplier: BAR_MAXIMUM_FONT_SCALE
+  } as const
 
   return (
     <ThemedSurface

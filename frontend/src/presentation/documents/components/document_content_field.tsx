@@ -103,6 +103,7 @@ export function DocumentContentField({ pet }: DocumentContentFieldProps): ReactN
           trailing={
             pages.length > 0 && (
               <Button
+                isInBar
                 variant="onPrimary"
                 size="small"
                 label={t('form.finishScan', { count: pages.length })}
