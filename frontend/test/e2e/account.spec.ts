@@ -109,6 +109,24 @@ test("deleting a member's account erases it from the phone and keeps the househo
   expect(await household.listRecords('weights')).toEqual([weight])
 })
 
+test('an account deleted on another phone loses its data and reminders here', async ({
+  server,
+  openPhone
+}) => {
+  const household = await server.createHousehold()
+  const pet = await household.createRecord('pets')
+  await household.createRecord('vaccines', { pet_id: pet.id, vet_next: '2027-02-01' })
+  const recorder = await household.addMember('recorder')
+  const phone = await openPhone(recorder)
+  await expect.poll(() => phone.listPendingNotifications()).not.toEqual([])
+
+  await recorder.send('delete', '/me')
+
+  const listStoredKeys = () => phone.page.evaluate(() => window.previewDevice.storage.getAllKeys())
+  await expect.poll(listStoredKeys).not.toContainEqual(expect.stringContaining(recorder.id))
+  expect(await phone.listPendingNotifications()).toEqual([])
+})
+
 test('an owner is led through deleting the household to deleting the account', async ({
   server,
   openPhone,
