@@ -25,6 +25,16 @@ describe('a treatment', () => {
     expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull()
   })
 
+  test('shows the days on which a new interval falls', async () => {
+    const { press, user } = await renderDetail()
+    await press('Edit')
+
+    await user.press(await screen.findByRole('radio', { name: 'Every few days' }))
+    fireEvent.changeText(await screen.findByLabelText('Days between doses'), '3')
+
+    await expectText(/^Next dose days: Jan 15 and Jan 18/)
+  })
+
   test('loses its Give buttons when it is stopped', async () => {
     const { press } = await renderDetail()
 

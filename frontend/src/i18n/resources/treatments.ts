@@ -88,6 +88,8 @@ export const treatments = defineTranslations({
       daily: 'Todos los días',
       everyFewDays: 'Cada varios días',
       daySuffix: 'días',
+      upcomingDays:
+        'Próximos días con dosis: {{dates}}. Se cuentan desde el primer día del tratamiento.',
       noEnd: 'Sin definir',
       dayCount_one: 'Dura {{count}} día',
       dayCount_other: 'Dura {{count}} días',
@@ -199,6 +201,7 @@ export const treatments = defineTranslations({
       daily: 'Every day',
       everyFewDays: 'Every few days',
       daySuffix: 'days',
+      upcomingDays: 'Next dose days: {{dates}}. They count from the treatment’s first day.',
       noEnd: 'No end',
       dayCount_one: 'Lasts {{count}} day',
       dayCount_other: 'Lasts {{count}} days',

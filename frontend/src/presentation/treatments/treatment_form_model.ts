@@ -89,6 +89,16 @@ export function getTreatmentFields(
   }
 }
 
+/** Lists the dose days from today on, or none while the interval is invalid. */
+export function listUpcomingDays(
+  values: TreatmentFormValues,
+  now: Date,
+  record?: Treatment
+): CalendarDate[] {
+  if (!values.is_daily && parseIntervalDays(values.interval_days) === null) return []
+  return listDoseDays(getSchedule(values, record), now.getTime(), now.getTime())
+}
+
 /** Lists today's doses of a new treatment that are already due. */
 export function listEarlierDoses(
   values: TreatmentFormValues,

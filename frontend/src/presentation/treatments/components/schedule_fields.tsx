@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 
 import { countDaysBetween } from '@/domain/calendar_date'
 import type { Treatment } from '@/domain/records'
+import { useFormatters } from '@/i18n/use_formatters'
 
 import { ChoiceField } from '../../components/form/choice_field'
 import { DateField } from '../../components/form/date_field'
@@ -11,9 +12,12 @@ import { FieldRow } from '../../components/form/field_row'
 import { FormCard } from '../../components/form/form_card'
 import { TextField } from '../../components/form/text_field'
 import { Note } from '../../components/note'
-import type { TreatmentFormValues } from '../treatment_form_model'
+import { useNow } from '../../components/use_now'
+import { listUpcomingDays, type TreatmentFormValues } from '../treatment_form_model'
 import { useTreatmentText } from '../use_treatment_text'
 import { DoseTimesField } from './dose_times_field'
+
+const PREVIEW_DAY_COUNT = 3
 
 interface ScheduleFieldsProps {
   record: Treatment | undefined
@@ -22,9 +26,18 @@ interface ScheduleFieldsProps {
 export function ScheduleFields({ record }: ScheduleFieldsProps): ReactNode {
   const { t } = useTranslation('treatments')
   const { describeTimeZone } = useTreatmentText()
-  const { start, end, is_daily } = useFormikContext<TreatmentFormValues>().values
+  const { formatDate, formatList } = useFormatters()
+  const now = useNow()
+  const { values } = useFormikContext<TreatmentFormValues>()
+  const { start, end, is_daily } = values
   const timeZone = record && describeTimeZone(record)
   const dayCount = end === null ? 0 : countDaysBetween(start, end) + 1
+
+  function describeUpcomingDays(): string | undefined {
+    const days = listUpcomingDays(values, now, record).slice(0, PREVIEW_DAY_COUNT)
+    const dates = formatList(days.map((day) => formatDate(day, 'shortDayMonth')))
+    return days.length > 0 ? t('form.upcomingDays', { dates }) : undefined
+  }
 
   return (
     <FormCard>
@@ -44,6 +57,7 @@ export function ScheduleFields({ record }: ScheduleFieldsProps): ReactNode {
           isRequired
           keyboardType="number-pad"
           suffix={t('form.daySuffix')}
+          hint={describeUpcomingDays()}
         />
       )}
       <FieldRow>
