@@ -12,7 +12,7 @@ from alpelo.pets.services import normalize_text
 from alpelo.sync.serializers import apply_changes
 from alpelo.sync.writes import HouseholdWrite
 from alpelo.treatments import errors
-from alpelo.treatments.generation import reconcile_doses
+from alpelo.treatments.generation import cancel_replacement_dose, reconcile_doses
 from alpelo.treatments.models import Dose, Treatment
 from alpelo.treatments.schedule import get_shortest_interval
 
@@ -60,6 +60,7 @@ def give_dose(
     nearby_dose = _find_nearby_dose(dose, given_at)
     if nearby_dose is not None and nearby_dose.given_at != confirmed_given_at:
         raise errors.build_interval_too_short_error(nearby_dose)
+    cancel_replacement_dose(write=write, given_dose=dose)
 
 
 def skip_dose(*, write: HouseholdWrite, dose: Dose, reason: str) -> None:

@@ -10,8 +10,11 @@ from alpelo.treatments.models import MISSED_AFTER, Dose, Treatment
 from alpelo.treatments.schedule import (
     HORIZON,
     build_dose_id,
+    find_nearest,
     get_instant,
     get_local_date,
+    get_schedule_day,
+    list_day_instants,
     plan_dose_changes,
 )
 
@@ -53,6 +56,18 @@ def reconcile_doses(*, write: HouseholdWrite, treatment: Treatment, since: datet
     )
 
 
+def cancel_replacement_dose(*, write: HouseholdWrite, given_dose: Dose) -> None:
+    """Cancel the dose that an edit of the times added while `given_dose` was due and unrecorded."""
+    treatment, due_at = given_dose.treatment, given_dose.due_at
+    day = get_schedule_day(treatment=treatment, due_at=due_at)
+    nearest = find_nearest(due_at, list_day_instants(treatment=treatment, day=day))
+    if nearest is None or nearest == due_at:
+        return
+    open_doses = treatment.doses.filter(given_at=None, skipped_at=None, deleted_at=None)
+    for replacement in open_doses.filter(due_at=nearest, created_at__gt=due_at):
+        write.delete(replacement)
+
+
 def get_extension_time(*, treatment: Treatment) -> datetime | None:
     """Return the `extend_doses_at` of a treatment whose doses are being generated now."""
     now = timezone.now()
@@ -73,7 +88,8 @@ def _select_affected_doses(treatment: Treatment, since: datetime) -> Q:
     """Select the doses that `plan_dose_changes` needs, which leaves out most of the history."""
     if treatment.stopped_at is not None:
         return Q(due_at__gt=treatment.stopped_at - MISSED_AFTER)
-    first_day = get_local_date(treatment=treatment, instant=since)
+    # The previous day's last dose can stand for this day's first one.
+    first_day = get_local_date(treatment=treatment, instant=since) - timedelta(days=1)
     if treatment.end is not None:
         first_day = min(first_day, treatment.end)
     return Q(due_at__gte=get_instant(treatment=treatment, day=first_day)) | Q(
