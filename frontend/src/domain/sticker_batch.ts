@@ -39,49 +39,83 @@ const LEADING_QUANTITY = /^[\d.,-]+ ?(?:[°º%]|(?:ML|DOSIS|DOSES?)\b)/
 const LEADING_CODE = /^[A-Z\d]+(?:[./-][A-Z\d]+)*/
 const BATCH_FORMAT = /^(?=.*\d).{3,20}$/
 
+const DILUENT_WORDS = createOcrPattern([
+  'DILUYENTE',
+  'DILUENTE',
+  'DILUENT',
+  'DISOLVENTE',
+  'SOLVENTE',
+  'SOLVENT'
+])
+/** A line that names the diluent, after at most one word such as a brand, and then a label. */
+const DILUENT_HEADING = new RegExp(
+  `(?:^|\\n)(?!CON |WITH )(?:[A-Z]+ )?${DILUENT_WORDS}[^\\n\\d]*\\n?$`
+)
+
 interface LabelledField {
   kind: 'batch' | 'date' | 'registration'
   /** The text up to the next label. */
   value: string
+  isOfDiluent: boolean
 }
 
-/** Returns the first batch code that follows a batch label, on the same line or the next. */
+interface Batch {
+  code: string
+  isOfDiluent: boolean
+}
+
+/** Returns the vaccine's batch code, or null when `stickerText` has none or different ones. */
 export function findBatch(stickerText: string): string | null {
-  const fields = listFields(stickerText.toUpperCase())
+  const batches = listBatches(stickerText.toUpperCase())
+  const vaccineBatches = batches.filter(({ isOfDiluent }) => !isOfDiluent)
+  const candidates = vaccineBatches.length > 0 ? vaccineBatches : batches
+  const [code = null, ...otherCodes] = new Set(candidates.map((batch) => batch.code))
+  return otherCodes.length === 0 ? code : null
+}
+
+/** Returns each code that follows a batch label, on the same line or the next. */
+function listBatches(text: string): Batch[] {
+  const batches: Batch[] = []
   let emptyFields: LabelledField[] = []
-  for (const field of fields) {
+  for (const field of listFields(text)) {
     if (!field.value.trim()) {
       emptyFields.push(field)
       continue
     }
     // Labels can share a line ("Lot/Exp: …"), or be stacked above a column of their values.
     const hasOwnLine = !field.value.startsWith('\n') && emptyFields.at(-1)?.value !== ''
-    const kinds = [...(hasOwnLine ? [] : emptyFields), field].map(({ kind }) => kind)
-    const batch = readBatch(kinds, field.value.trim())
-    if (batch) return batch
+    const fields = [...(hasOwnLine ? [] : emptyFields), field]
+    const kinds = fields.map(({ kind }) => kind)
+    const isOfDiluent = fields.some((entry) => entry.isOfDiluent)
+    batches.push(
+      ...readBatchCodes(kinds, field.value.trim()).map((code) => ({ code, isOfDiluent }))
+    )
     emptyFields = []
   }
-  return null
+  return batches
 }
 
 function listFields(text: string): LabelledField[] {
   const labels = [...text.matchAll(LABEL_PATTERN)]
   return labels.map(({ 0: label, 1: batchLabel, 2: registrationLabel, index }, labelIndex) => ({
     kind: batchLabel ? 'batch' : registrationLabel ? 'registration' : 'date',
-    value: text.slice(index + label.length, labels[labelIndex + 1]?.index)
+    value: text.slice(index + label.length, labels[labelIndex + 1]?.index),
+    isOfDiluent: DILUENT_HEADING.test(text.slice(0, index))
   }))
 }
 
-/** Returns the batch among the values in `text`, which belong to labels of the given `kinds`. */
-function readBatch(kinds: LabelledField['kind'][], text: string): string | null {
-  if (!kinds.includes('batch') || kinds.includes('registration')) return null
+/** Returns the batches among the values in `text`, which belong to labels of the given `kinds`. */
+function readBatchCodes(kinds: LabelledField['kind'][], text: string): string[] {
+  if (!kinds.includes('batch') || kinds.includes('registration')) return []
   const dateCount = kinds.filter((kind) => kind === 'date').length
-  if (dateCount === 0) return readCode(text)
-
-  const values = text.split(/\s+/).slice(0, dateCount + 1)
-  const [candidate, ...otherCandidates] = values.filter((value) => !LEADING_DATE.test(value))
+  const values = [...text.matchAll(/\S+/g)].slice(0, kinds.length)
+  const [candidate, ...otherCandidates] = values
+    .slice(0, dateCount + 1)
+    .filter(({ 0: value }) => !LEADING_DATE.test(value))
   const isUnambiguous = values.length > dateCount && otherCandidates.length === 0
-  return candidate && isUnambiguous ? readCode(text.slice(text.indexOf(candidate))) : null
+  if (!candidate || !isUnambiguous || !readCode(text.slice(candidate.index))) return []
+  // The labels of adjacent stickers can be stacked too, with one code for each batch label.
+  return values.flatMap(({ index }) => readCode(text.slice(index)) ?? [])
 }
 
 function readCode(text: string): string | null {

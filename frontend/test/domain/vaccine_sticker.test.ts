@@ -202,6 +202,41 @@ describe('batch', () => {
   })
 })
 
+describe('several batches', () => {
+  test('two stickers of one vaccine give its product and no batch', () => {
+    expect(parseVaccineSticker('Rabisin\nLote: L470123\nRabisin\nLote: L590999')).toEqual({
+      product: 'Rabisin',
+      vaccineGroups: [RABIES],
+      batch: null
+    })
+  })
+
+  test.each([
+    'Lote: L470123 Lote: L590999',
+    'Lote:\nLote:\nL470123\nL590999',
+    'Nobivac DHPPi\nLote A512\nDiluyente\nLote D100\nNobivac DHPPi\nLote A777',
+    'Nobivac DHPPi\nLote A512\nNobivac DHPPi\nReconstituir con diluyente\nLote A777',
+    'Nobivac DHPPi\nLote A512\nDiluyente\nNobivac DHPPi Lote A777'
+  ])('%j is ambiguous', (text) => {
+    expect(parseVaccineSticker(text).batch).toBeNull()
+  })
+
+  test('a repeated batch is read', () => {
+    expect(parseVaccineSticker('Rabisin\nLote: L470123\nRabisin\nLot L470123').batch).toBe(
+      'L470123'
+    )
+  })
+
+  test.each([
+    'Nobivac DHPPi\nLote A512\nDiluyente Lote D100',
+    'Nobivac DHPPi\nLote A512\nLote diluyente: D100',
+    'Nobivac DHPPi\nLote A512 Venc 03-2028\nNobivac Diluyente\nLote D100 Venc 05-2029',
+    'Sterile diluent\nSer. D100\nVanguard Plus 5\nSer. A512'
+  ])("%j has the vaccine's batch, not the diluent's", (text) => {
+    expect(parseVaccineSticker(text).batch).toBe('A512')
+  })
+})
+
 describe('properties', () => {
   const separator = fc.constantFrom(' ', ': ', '. ', '\n', ':\n')
   const createField = (labels: string[], value: fc.Arbitrary<string>) =>
