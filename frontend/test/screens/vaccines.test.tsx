@@ -40,6 +40,25 @@ test('one injection that covers two groups saves a vaccine for each', async () =
   ])
 })
 
+test("the vet's date for one of two vaccines leaves the other its suggested date", async () => {
+  const { press, user, expectSaved } = await openVaccinesTab({ birth_date: '2026-10-10' })
+
+  await press('Log vaccine')
+  await press('Rabies', 'checkbox')
+  await press('Polyvalent', 'checkbox')
+  await press(/^Date for Polyvalent/)
+  fireEvent.changeText(screen.getByTestId('date-time-picker-input'), '2027-01-29')
+  await user.press(screen.getByTestId('date-time-picker-confirm'))
+  expect(await screen.findByText('Next dose of Polyvalent')).toBeOnTheScreen()
+  expect(screen.getByText('Suggested next dose of Rabies')).toBeOnTheScreen()
+  await press('Save vaccine')
+
+  await expectSaved([
+    { schedule_code: 'rabies', vet_next: null, suggested_next: '2028-01-14' },
+    { schedule_code: 'dog_polyvalent_series', vet_next: '2027-01-29' }
+  ])
+})
+
 test('a first dose of unknown age asks what comes next before it saves', async () => {
   const { press, t } = await openVaccinesTab()
 

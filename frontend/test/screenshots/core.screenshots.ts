@@ -74,6 +74,22 @@ test('Home and vaccines', async ({ server, openPhone, capture, t }) => {
   await capture(page, 'pet_record_without_date')
 })
 
+test('vet date for one of two vaccines', async ({ server, openPhone, capture, t }) => {
+  const household = await server.createHousehold()
+  await household.createRecord('pets', { birth_date: '2026-10-10' })
+  const phone = await openPhone(household.owner)
+  const { page } = phone
+  const click = (name: string) => page.getByRole('button', { name }).last().click()
+
+  await page.getByTestId('pet-card').click()
+  await click(t('records:types.vaccines.add'))
+  await page.getByRole('checkbox').nth(0).click()
+  await page.getByRole('checkbox').nth(1).click()
+  await click(t('vaccines:fields.vetDateFor', { name: '' }))
+  await phone.confirmPicker('2027-01-29')
+  await capture(page, 'vaccine_form_vet_dates', { isFullHeight: true })
+})
+
 test('offline, rejected and outdated', async ({ server, openPhone, capture, t }) => {
   const household = await createFamily(server)
   const recorder = await household.addMember('recorder')

@@ -4,6 +4,7 @@ export const vaccines = defineTranslations({
   es: {
     givenOn: 'Aplicada el {{date}}',
     history: 'Dosis anteriores',
+    unnamed: 'otra vacuna',
     unrecorded: 'Sin registrar',
     unrecordedOptional: 'Sin registrar · opcional',
     disclaimer: 'Las fechas sugeridas son un punto de partida. Confírmalas con tu veterinario.',
@@ -27,6 +28,7 @@ export const vaccines = defineTranslations({
       suggested: 'Próxima dosis sugerida',
       suggestedFor: 'Próxima dosis sugerida de {{names}}',
       vet: 'Próxima dosis',
+      vetFor: 'Próxima dosis de {{names}}',
       suggestedMessage: 'Es un punto de partida: confírmala con tu veterinario.',
       vetMessage: 'Es la fecha del veterinario.'
     },
@@ -42,7 +44,8 @@ export const vaccines = defineTranslations({
       doseKind: '¿Qué sigue?',
       doseKindHint: 'Una primera dosis suele necesitar otra, a cualquier edad.',
       vetOverride: '¿El veterinario dio otra fecha?',
-      vetDate: 'Próxima fecha según el veterinario'
+      vetDate: 'Próxima fecha según el veterinario',
+      vetDateFor: 'Fecha para {{name}}'
     },
     doseKinds: {
       series: 'Otra dosis en 3 semanas',
@@ -56,6 +59,7 @@ export const vaccines = defineTranslations({
   en: {
     givenOn: 'Given on {{date}}',
     history: 'Earlier doses',
+    unnamed: 'the other vaccine',
     unrecorded: 'Not recorded',
     unrecordedOptional: 'Not recorded · optional',
     disclaimer: 'Suggested dates are only a starting point. Confirm them with your vet.',
@@ -79,6 +83,7 @@ export const vaccines = defineTranslations({
       suggested: 'Suggested next dose',
       suggestedFor: 'Suggested next dose of {{names}}',
       vet: 'Next dose',
+      vetFor: 'Next dose of {{names}}',
       suggestedMessage: 'It is only a starting point: confirm it with your vet.',
       vetMessage: 'This is the vet’s date.'
     },
@@ -94,7 +99,8 @@ export const vaccines = defineTranslations({
       doseKind: 'What comes next?',
       doseKindHint: 'A first dose usually needs a second one, at any age.',
       vetOverride: 'Did the vet give another date?',
-      vetDate: 'Next date from the vet'
+      vetDate: 'Next date from the vet',
+      vetDateFor: 'Date for {{name}}'
     },
     doseKinds: {
       series: 'Another dose in 3 weeks',

@@ -1,7 +1,11 @@
 import { listVaccineGroups } from '@/domain/vaccine_schedule'
 import type { VaccineSticker } from '@/domain/vaccine_sticker'
 
-import type { VaccineFormContext, VaccineFormValues } from '../vaccines/vaccine_form_model'
+import {
+  selectGroups,
+  type VaccineFormContext,
+  type VaccineFormValues
+} from '../vaccines/vaccine_form_model'
 
 type StickerField = 'groups' | 'product' | 'batch'
 
@@ -31,7 +35,9 @@ export function createStickerReading(
     return { outcome: 'otherSpecies', changes, missingFields: [] }
   }
   // Adding groups to a saved vaccine would repeat the records that were saved with it.
-  else if (vaccineGroups.length > 0 && !record) changes.groups = vaccineGroups
+  else if (vaccineGroups.length > 0 && !record) {
+    Object.assign(changes, selectGroups(values, vaccineGroups))
+  }
 
   const isFilled = { groups: record ?? changes.groups ?? changes.name, product, batch }
   const missingFields = (['groups', 'product', 'batch'] as const).filter((name) => !isFilled[name])

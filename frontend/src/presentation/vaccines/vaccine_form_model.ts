@@ -19,7 +19,11 @@ import type { RecordFormProps } from '../records/record_views'
 /** The chip for a vaccine that is not in the schedule. */
 export const OTHER_GROUP = 'other'
 
+/** The form value that holds the vet's date for one chip. */
+export type VetDateField = `vet_next_${string}`
+
 export interface VaccineFormValues {
+  [field: VetDateField]: CalendarDate | null | undefined
   groups: string[]
   name: string
   given_on: CalendarDate | null
@@ -27,7 +31,6 @@ export interface VaccineFormValues {
   dose_kind: DoseKind | null
   product: string
   batch: string
-  vet_next: CalendarDate | null
   sticker_key: string | null
   /** A scanned photo, which replaces `sticker_key` when the form is saved. */
   newStickerUri: string | null
@@ -37,11 +40,25 @@ export interface VaccineFormContext extends RecordFormProps<'vaccines'> {
   catalog: VaccineCatalog
 }
 
+type VaccineSelection = Pick<VaccineFormValues, 'groups' | 'name'>
+
 /** One vaccine that the form would save. `group` is absent for free text. */
 export interface VaccineChoice {
   group?: VaccineGroup
   entry?: ScheduleEntry
   suggestedNext: CalendarDate | null
+  vetDateField: VetDateField
+  vetNext: CalendarDate | null
+}
+
+/** Without `group`, returns the field that the form shows until a vaccine is selected. */
+export function getVetDateField(group = 'unselected'): VetDateField {
+  return `vet_next_${group}`
+}
+
+export function listVetDateFields({ catalog }: VaccineFormContext): VetDateField[] {
+  const groups = [...catalog.vaccine_groups.map(({ code }) => code), OTHER_GROUP]
+  return [getVetDateField(), ...groups.map((group) => getVetDateField(group))]
 }
 
 export function getInitialValues(
@@ -62,16 +79,30 @@ export function getInitialValues(
     dose_kind: isKindStored ? storedKind : null,
     product: record?.product ?? '',
     batch: record?.batch ?? '',
-    vet_next: record?.vet_next ?? null,
+    ...Object.fromEntries(listVetDateFields(context).map((field) => [field, null])),
+    [getVetDateField(group)]: record?.vet_next ?? null,
     sticker_key: record?.sticker_key ?? null,
     newStickerUri: null
   }
 }
 
+/** Returns the changes that select `groups`. A vaccine that replaces the only one takes its date. */
+export function selectGroups(
+  values: VaccineFormValues,
+  groups: string[]
+): Partial<VaccineFormValues> {
+  if (values.groups.length > 1 || groups.length > 1) return { groups }
+  const previousField = getVetDateField(values.groups[0])
+  const changes: Partial<VaccineFormValues> = { groups }
+  changes[previousField] = null
+  changes[getVetDateField(groups[0])] = values[previousField]
+  return changes
+}
+
 /** Returns the selected groups. A typed name that is a group's synonym selects that group. */
 function listSelectedGroups(
   { catalog, pet }: VaccineFormContext,
-  values: VaccineFormValues
+  values: VaccineSelection
 ): { groups: VaccineGroup[]; hasFreeText: boolean } {
   const speciesGroups = listVaccineGroups(catalog, pet.species)
   const hasOther = values.groups.includes(OTHER_GROUP)
@@ -82,6 +113,20 @@ function listSelectedGroups(
     ),
     hasFreeText: hasOther && !typedGroup
   }
+}
+
+/** Free text, and a group that a typed synonym selects, use the field of `OTHER_GROUP`. */
+function getSelectedVetDateField(values: VaccineSelection, group?: VaccineGroup): VetDateField {
+  return getVetDateField(group && values.groups.includes(group.code) ? group.code : OTHER_GROUP)
+}
+
+export function listSelectedVetDateFields(
+  context: VaccineFormContext,
+  values: VaccineSelection
+): VetDateField[] {
+  const { groups, hasFreeText } = listSelectedGroups(context, values)
+  const fields = groups.map((group) => getSelectedVetDateField(values, group))
+  return hasFreeText ? [...fields, getSelectedVetDateField(values)] : fields
 }
 
 /** Returns the chosen or implied dose kind; null when it must be asked; undefined when unneeded. */
@@ -110,6 +155,12 @@ export function listChoices(
   const { groups, hasFreeText } = listSelectedGroups(context, values)
   const doseKind = getDoseKind(context, values) ?? null
   const storedEntry = findScheduleEntry(catalog, record?.schedule_code ?? null)
+
+  function getVetDate(group?: VaccineGroup): Pick<VaccineChoice, 'vetDateField' | 'vetNext'> {
+    const vetDateField = getSelectedVetDateField(values, group)
+    return { vetDateField, vetNext: values[vetDateField] ?? null }
+  }
+
   const choices = groups.map((group): VaccineChoice => {
     const selectedEntry = selectScheduleEntry(catalog, group.code, doseKind)
     // A group can have two series entries, and an edit keeps the one that was stored.
@@ -118,9 +169,9 @@ export function listChoices(
       storedEntry.is_series === selectedEntry?.is_series
     const entry = keepsEntry ? storedEntry : selectedEntry
     const suggestedNext = entry && values.given_on ? getSuggestedDate(entry, values.given_on) : null
-    return { group, entry, suggestedNext }
+    return { group, entry, suggestedNext, ...getVetDate(group) }
   })
-  return hasFreeText ? [...choices, { suggestedNext: null }] : choices
+  return hasFreeText ? [...choices, { suggestedNext: null, ...getVetDate() }] : choices
 }
 
 /** Returns one record per choice, since one injection can cover several groups. */
@@ -130,7 +181,7 @@ export function listVaccineFields(
   language: keyof VaccineGroup['name']
 ): RecordFields<'vaccines'>[] {
   const { pet, record } = context
-  return listChoices(context, values).map(({ group, entry, suggestedNext }) => ({
+  return listChoices(context, values).map(({ group, entry, suggestedNext, vetNext }) => ({
     pet_id: pet.id,
     name: group?.name[language] ?? values.name,
     schedule_code: entry?.code ?? null,
@@ -138,8 +189,8 @@ export function listVaccineFields(
     product: values.product,
     batch: values.batch,
     suggested_next: suggestedNext,
-    vet_next: values.vet_next,
+    vet_next: vetNext,
     sticker_key: values.sticker_key,
-    is_dismissed: Boolean(record?.is_dismissed) && values.vet_next === record?.vet_next
+    is_dismissed: Boolean(record?.is_dismissed) && vetNext === record?.vet_next
   }))
 }

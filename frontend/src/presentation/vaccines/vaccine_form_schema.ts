@@ -1,4 +1,4 @@
-import { array, mixed, object, string, type AnyObjectSchema } from 'yup'
+import { array, mixed, object, string, type AnyObjectSchema, type Schema } from 'yup'
 
 import { i18n } from '@/i18n/i18n'
 
@@ -10,9 +10,12 @@ import {
 } from '../components/form/form_rules'
 import {
   getDoseKind,
+  listSelectedVetDateFields,
+  listVetDateFields,
   OTHER_GROUP,
   type VaccineFormContext,
-  type VaccineFormValues
+  type VaccineFormValues,
+  type VetDateField
 } from './vaccine_form_model'
 
 export function createVaccineSchema(context: VaccineFormContext): AnyObjectSchema {
@@ -32,6 +35,19 @@ export function createVaccineSchema(context: VaccineFormContext): AnyObjectSchem
       ),
     product: createOptionalNameRule(),
     batch: createOptionalNameRule(),
-    vet_next: createLaterDateRule('given_on')
+    ...Object.fromEntries(
+      listVetDateFields(context).map((field) => [field, createVetDateRule(context, field)])
+    )
   })
+}
+
+/** The date of an unselected vaccine is neither shown nor saved, so it is always valid. */
+function createVetDateRule(context: VaccineFormContext, field: VetDateField): Schema {
+  return string()
+    .nullable()
+    .when(['groups', 'name'], ([groups, name = ''], rule) =>
+      listSelectedVetDateFields(context, { groups, name }).includes(field)
+        ? createLaterDateRule('given_on')
+        : rule
+    )
 }

@@ -3,10 +3,8 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { listVaccineGroups, type DoseKind } from '@/domain/vaccine_schedule'
-import { useLanguage } from '@/i18n/use_formatters'
 
 import { ChipGroup } from '../../components/chip_group'
-import { ChoiceField } from '../../components/form/choice_field'
 import { Field } from '../../components/form/field'
 import { TextField } from '../../components/form/text_field'
 import { useFormField } from '../../components/form/use_form_field'
@@ -16,6 +14,7 @@ import {
   type VaccineFormContext,
   type VaccineFormValues
 } from '../vaccine_form_model'
+import { VaccineGroupsField } from './vaccine_groups_field'
 
 const DOSE_KINDS: DoseKind[] = ['series', 'booster']
 
@@ -25,7 +24,6 @@ interface VaccineChoiceFieldsProps {
 
 export function VaccineChoiceFields({ context }: VaccineChoiceFieldsProps): ReactNode {
   const { t } = useTranslation('vaccines')
-  const language = useLanguage()
   const { values } = useFormikContext<VaccineFormValues>()
   const { error, anchorRef, setValue: setDoseKind } = useFormField<DoseKind | null>('dose_kind')
   const groups = listVaccineGroups(context.catalog, context.pet.species)
@@ -33,18 +31,7 @@ export function VaccineChoiceFields({ context }: VaccineChoiceFieldsProps): Reac
 
   return (
     <>
-      {groups.length > 0 && (
-        <ChoiceField
-          name="groups"
-          label={t('fields.vaccine')}
-          isRequired
-          isMultiple
-          options={[
-            ...groups.map((group) => ({ value: group.code, label: group.name[language] })),
-            { value: OTHER_GROUP, label: t('fields.other') }
-          ]}
-        />
-      )}
+      {groups.length > 0 && <VaccineGroupsField groups={groups} />}
       {values.groups.includes(OTHER_GROUP) && (
         <TextField
           name="name"
