@@ -65,3 +65,17 @@ def test_corrected_species_loses_the_suggestion(user_client: APIClient, pet: Pet
     user_client.patch(f"/pets/{pet.id}", {"species": "ferret"})
 
     assert Vaccine.objects.get().suggested_next is None
+
+
+@pytest.mark.parametrize("species", ["rabbit", "cat"])
+def test_vaccine_of_the_former_species_can_become_free_text(
+    user_client: APIClient, pet: Pet, species: str
+) -> None:
+    path = f"/vaccines/{post_vaccine(user_client, pet, 'dog_polyvalent')['id']}"
+    user_client.patch(f"/pets/{pet.id}", {"species": species})
+    changes = {"name": "Polivalente", "schedule_code": None, "vet_next": "2026-03-01"}
+
+    response = user_client.patch(path, changes | {"suggested_next": None})
+
+    assert response.status_code == 200
+    assert changes.items() <= response.json().items()

@@ -1,5 +1,5 @@
 import type { CalendarDate } from '@/domain/calendar_date'
-import type { RecordFields } from '@/domain/records'
+import type { RecordFields, Vaccine } from '@/domain/records'
 import {
   findGroupByName,
   findScheduleEntry,
@@ -13,6 +13,7 @@ import {
   type VaccineCatalog,
   type VaccineGroup
 } from '@/domain/vaccine_schedule'
+import { getVaccineName } from '@/i18n/record_names'
 
 import type { RecordFormProps } from '../records/record_views'
 
@@ -61,20 +62,30 @@ export function listVetDateFields({ catalog }: VaccineFormContext): VetDateField
   return [getVetDateField(), ...groups.map((group) => getVetDateField(group))]
 }
 
+/** Returns undefined for free text, and for a code that the pet's corrected species lacks. */
+export function findSpeciesEntry(
+  { catalog, pet }: VaccineFormContext,
+  vaccine: Vaccine
+): ScheduleEntry | undefined {
+  const entry = findScheduleEntry(catalog, vaccine.schedule_code)
+  const speciesGroups = listVaccineGroups(catalog, pet.species)
+  return speciesGroups.some(({ code }) => code === entry?.vaccine_group) ? entry : undefined
+}
+
 export function getInitialValues(
   context: VaccineFormContext,
   today: CalendarDate
 ): VaccineFormValues {
   const { catalog, pet, record, renewedRecord, vaccineGroup } = context
   const source = record ?? renewedRecord
-  const entry = findScheduleEntry(catalog, source?.schedule_code ?? null)
+  const entry = source && findSpeciesEntry(context, source)
   const isFreeText = source ? !entry : listVaccineGroups(catalog, pet.species).length === 0
   const group = isFreeText ? OTHER_GROUP : (entry?.vaccine_group ?? vaccineGroup)
   const isKindStored = record && entry && hasSeries(catalog, entry.vaccine_group)
   const storedKind = entry?.is_series ? 'series' : 'booster'
   return {
     groups: group ? [group] : [],
-    name: source && isFreeText ? source.name : '',
+    name: source && isFreeText ? getVaccineName(catalog, source) : '',
     given_on: record?.given_on ?? today,
     dose_kind: isKindStored ? storedKind : null,
     product: record?.product ?? '',
@@ -180,9 +191,8 @@ export function listVaccineFields(
   values: VaccineFormValues & { given_on: CalendarDate },
   language: keyof VaccineGroup['name']
 ): RecordFields<'vaccines'>[] {
-  const { pet, record } = context
   return listChoices(context, values).map(({ group, entry, suggestedNext, vetNext }) => ({
-    pet_id: pet.id,
+    pet_id: context.pet.id,
     name: group?.name[language] ?? values.name,
     schedule_code: entry?.code ?? null,
     given_on: values.given_on,
@@ -191,6 +201,6 @@ export function listVaccineFields(
     suggested_next: suggestedNext,
     vet_next: vetNext,
     sticker_key: values.sticker_key,
-    is_dismissed: Boolean(record?.is_dismissed) && vetNext === record?.vet_next
+    is_dismissed: false
   }))
 }

@@ -14,7 +14,8 @@ import type { RecordFormProps } from '../../records/record_views'
 import { StickerScanCard } from '../../sticker/components/sticker_scan_card'
 import { NextDosePreview } from '../components/next_dose_preview'
 import { VaccineChoiceFields } from '../components/vaccine_choice_fields'
-import { getInitialValues, listVaccineFields, type VaccineFormValues } from '../vaccine_form_model'
+import { saveVaccines } from '../save_vaccines'
+import { getInitialValues } from '../vaccine_form_model'
 import { createVaccineSchema } from '../vaccine_form_schema'
 
 export function VaccineFormPage(props: RecordFormProps<'vaccines'>): ReactNode {
@@ -22,32 +23,8 @@ export function VaccineFormPage(props: RecordFormProps<'vaccines'>): ReactNode {
   const { t } = useTranslation('vaccines')
   const language = useLanguage()
   const today = useToday()
-  const { writer, fileCache } = useAccount().engine
+  const { engine } = useAccount()
   const context = { ...props, catalog: useCatalog() }
-
-  async function saveVaccines(values: VaccineFormValues): Promise<void> {
-    const uploads = values.newStickerUri
-      ? [await fileCache.addFile(pet.household_id, 'jpg', values.newStickerUri)]
-      : []
-    const vaccines = listVaccineFields(
-      context,
-      {
-        ...values,
-        given_on: values.given_on ?? today,
-        sticker_key: uploads[0]?.key ?? values.sticker_key
-      },
-      language
-    )
-    // When an edit adds groups, the edited record keeps its own and the others become new records.
-    const editedVaccine =
-      record &&
-      (vaccines.find(({ schedule_code }) => schedule_code === record.schedule_code) ?? vaccines[0])
-    if (record && editedVaccine) {
-      await writer.updateRecord('vaccines', record, editedVaccine, uploads)
-    }
-    const newVaccines = vaccines.filter((vaccine) => vaccine !== editedVaccine)
-    await writer.createRecords('vaccines', pet.household_id, newVaccines, uploads)
-  }
 
   return (
     <RecordForm
@@ -56,7 +33,9 @@ export function VaccineFormPage(props: RecordFormProps<'vaccines'>): ReactNode {
       record={record}
       initialValues={getInitialValues(context, today)}
       validationSchema={createVaccineSchema(context)}
-      onSubmit={saveVaccines}
+      onSubmit={(values) =>
+        saveVaccines(engine, context, { ...values, given_on: values.given_on ?? today }, language)
+      }
     >
       <StickerScanCard context={context} />
       <FormCard>
