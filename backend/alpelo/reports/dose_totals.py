@@ -1,17 +1,18 @@
-from django.db.models import QuerySet, Subquery
+from django.db.models import QuerySet
 
 from alpelo.pets.models import Pet
 from alpelo.treatments.counts import DoseCounts, count_doses
-from alpelo.treatments.models import Dose
+from alpelo.treatments.models import MISSED_AFTER, Dose
 
 
 def find_countable_doses(*, pet: Pet) -> QuerySet[Dose]:
-    """Nobody can give an inactive pet's doses, so those after its last recorded one are omitted."""
+    """Omit the unrecorded doses that lapsed while `pet` was inactive: nobody could give them."""
     doses = Dose.objects.filter(pet=pet)
     if pet.active:
         return doses
-    recorded_doses = doses.exclude(given_at=None, skipped_at=None).order_by("-due_at")
-    return doses.filter(due_at__lte=Subquery(recorded_doses.values("due_at")[:1]))
+    # A pet that was created inactive has no `archived_at`.
+    inactive_since = pet.archived_at or pet.created_at
+    return doses.exclude(given_at=None, skipped_at=None, due_at__gt=inactive_since - MISSED_AFTER)
 
 
 def count_dose_totals(*, doses: QuerySet[Dose]) -> DoseCounts:

@@ -14,7 +14,7 @@ from alpelo.feeding.models import FeedingSlot
 from alpelo.households.models import Household
 from alpelo.pets.models import Pet
 from alpelo.sync.models import PetRecord
-from alpelo.treatments.models import Dose, Treatment
+from alpelo.treatments.models import MISSED_AFTER, Dose, Treatment
 from alpelo.vaccines.models import Vaccine
 from alpelo.visits.models import Visit
 from alpelo.weights.models import Weight
@@ -178,14 +178,27 @@ def test_doses_are_counted_per_treatment(pet: Pet) -> None:
     assert "2 given 1 skipped 1 missed" in read_page(pet)
 
 
-def test_the_remaining_doses_of_an_archived_pet_are_not_missed(pet: Pet) -> None:
+@pytest.mark.parametrize(
+    ("archived_at", "expected"),
+    [
+        (datetime(2027, 1, 10, tzinfo=UTC), "1 given 0 skipped 3 missed"),
+        (datetime(2027, 1, 3, tzinfo=UTC) + MISSED_AFTER, "1 given 0 skipped 2 missed"),
+        (datetime(2027, 1, 3, tzinfo=UTC), "1 given 0 skipped 1 missed"),
+        (datetime(2027, 1, 1, tzinfo=UTC), "1 given 0 skipped 0 missed"),
+        (None, "1 given 0 skipped 0 missed"),
+    ],
+)
+def test_an_inactive_pet_misses_only_the_doses_that_lapsed_while_it_was_active(
+    pet: Pet, archived_at: datetime | None, expected: str
+) -> None:
     treatment = create_record(Treatment, pet)
     for day, given_at in [(1, None), (2, timezone.now()), (3, None), (4, None)]:
         due_at = datetime(2027, 1, day, tzinfo=UTC)
         create_record(Dose, pet, treatment=treatment, due_at=due_at, given_at=given_at)
-    save_record(pet, active=False)
+    created_at = datetime(2026, 12, 1, tzinfo=UTC)
+    save_record(pet, active=False, archived_at=archived_at, created_at=created_at)
 
-    assert "1 given 0 skipped 1 missed" in read_page(pet)
+    assert expected in read_page(pet)
 
 
 def test_the_language_parameter_overrides_the_browser(pet: Pet) -> None:
