@@ -15,6 +15,7 @@ from alpelo.catalog.limits import require_feature
 from alpelo.catalog.plans import Feature
 from alpelo.households.access import get_readable_household
 from alpelo.pets.models import Pet
+from alpelo.stamps.birthdays import get_reached_age
 from alpelo.stamps.models import Stamp
 from alpelo.sync.summaries import build_summary_response
 from alpelo.vaccines.models import Vaccine
@@ -29,9 +30,11 @@ class BookView(APIView):
         household = get_readable_household(user=get_user(request), household_id=pet.household_id)
         if not is_within_launch_gift(timezone.now()):
             require_feature(plan=household.plan, feature=Feature.BOOK)
+        age = get_reached_age(pet=pet, household=household)
         return build_summary_response(
             request=request,
             household=household,
             source_models=(Stamp, Vaccine, Weight),
-            build_body=lambda: BookSerializer(load_book(pet=pet)).data,
+            other_inputs=(pet.species, age),
+            build_body=lambda: BookSerializer(load_book(pet=pet, age=age)).data,
         )

@@ -77,10 +77,18 @@ def is_milestone(*, code: str, species: str) -> bool:
 
 
 @cache
+def get_age_by_code() -> dict[str, int]:
+    """Return the age in years that each age stamp of every species celebrates."""
+    rules = get_rules()
+    return {
+        row["code"]: rules[row["rule"]].threshold
+        for row in load_catalog_data()["stamps"]
+        if row["rule"] is not None and rules[row["rule"]].measure.type == RuleType.AGE
+    }
+
+
+@cache
 def get_moment_codes() -> frozenset[str]:
     """Return the codes of every species' milestones and birthdays, which the book lists."""
-    return frozenset(
-        row["code"]
-        for row in load_catalog_data()["stamps"]
-        if row["rule"] is None or get_rules()[row["rule"]].measure.type == RuleType.AGE
-    )
+    milestone_codes = (row["code"] for row in load_catalog_data()["stamps"] if row["rule"] is None)
+    return frozenset(milestone_codes).union(get_age_by_code())

@@ -17,6 +17,9 @@ from alpelo.sync.writes import HouseholdWrite
 species_changed = Signal()
 """Sent with `write` and `pet` inside the write that corrects a pet's species."""
 
+birth_date_changed = Signal()
+"""Sent with `write` and `pet` inside the write that sets, corrects or clears a birth date."""
+
 
 def require_writable_pet(*, pet: Pet) -> None:
     """Raise unless the pet's record can be changed."""
@@ -47,9 +50,11 @@ def update_pet(*, write: HouseholdWrite, pet: Pet, changes: dict[str, Any]) -> N
     if "active" in changes:
         pet.is_deactivated_by_plan = False
         pet.archived_at = None if changes["active"] else pet.archived_at or timezone.now()
-    previous_species = pet.species
+    previous_species, previous_birth_date = pet.species, pet.birth_date
     apply_changes(record=pet, changes=changes)
     write.save(pet)
+    if pet.birth_date != previous_birth_date:
+        birth_date_changed.send(sender=Pet, write=write, pet=pet)
     if pet.species != previous_species:
         species_changed.send(sender=Pet, write=write, pet=pet)
 

@@ -12,6 +12,7 @@ from alpelo.catalog.data_files import load_catalog_data
 from alpelo.pets.models import Pet
 from alpelo.reports.dose_totals import count_dose_totals, find_countable_doses
 from alpelo.reports.weight_chart import WeightChart, build_weight_chart
+from alpelo.stamps.birthdays import find_applicable_stamps, get_reached_age
 from alpelo.treatments.counts import DoseCounts
 from alpelo.treatments.models import Treatment
 from alpelo.vaccines.models import Vaccine
@@ -113,5 +114,6 @@ def _list_treatments(pet: Pet, year: int) -> list[Treatment]:
 
 def _list_stamp_titles(pet: Pet, year: int) -> list[dict[str, str]]:
     title_by_code = {stamp["code"]: stamp["title"] for stamp in load_catalog_data()["stamps"]}
-    stamps = pet.stamp_set.filter(deleted_at=None, awarded_at__year=year).order_by("-awarded_at")
-    return [title_by_code[stamp.code] for stamp in stamps]
+    age = get_reached_age(pet=pet, household=pet.household)
+    stamps = find_applicable_stamps(pet=pet, age=age).filter(awarded_at__year=year)
+    return [title_by_code[stamp.code] for stamp in stamps.order_by("-awarded_at")]

@@ -3,7 +3,8 @@ from typing import Any
 from django.dispatch import receiver
 
 from alpelo.pets.models import Pet
-from alpelo.pets.services import species_changed
+from alpelo.pets.services import birth_date_changed, species_changed
+from alpelo.stamps.birthdays import update_age_stamp_dates
 from alpelo.stamps.services import award_all_stamps, award_stamps_for_changes
 from alpelo.sync.writes import HouseholdWrite, records_written
 
@@ -16,3 +17,8 @@ def award_after_write(*, write: HouseholdWrite, **kwargs: Any) -> None:
 @receiver(species_changed)
 def award_after_species_change(*, write: HouseholdWrite, pet: Pet, **kwargs: Any) -> None:
     award_all_stamps(write=write, pet=pet)
+
+
+@receiver(birth_date_changed)
+def update_after_birth_date_change(*, write: HouseholdWrite, pet: Pet, **kwargs: Any) -> None:
+    update_age_stamp_dates(write=write, pet=pet)

@@ -10,6 +10,7 @@ from django.utils import timezone
 
 from alpelo.catalog.launch_gift import is_within_launch_gift
 from alpelo.catalog.stamps import Measure, Rule, RuleType, get_automatic_stamps, get_slot_codes
+from alpelo.households.models import Household
 from alpelo.pets.models import Pet
 from alpelo.stamps.models import Stamp, StampSource
 from alpelo.stamps.progress import (
@@ -54,6 +55,11 @@ def award_stamps_for_changes(*, write: HouseholdWrite) -> None:
 
 def award_all_stamps(*, write: HouseholdWrite, pet: Pet) -> None:
     _award_stamps(write, {pet: get_automatic_stamps(pet.species)})
+
+
+def get_stamp_instant(*, household: Household, day: date) -> datetime:
+    """Return noon of `day`, which is the same day on phones in neighbouring time zones."""
+    return datetime.combine(day, time(12), ZoneInfo(household.time_zone))
 
 
 def _can_affect(record: SyncedRecord, measure: Measure) -> bool:
@@ -124,8 +130,7 @@ def _list_pet_dates(
 
 
 def _build_stamp(write: HouseholdWrite, pet: Pet, code: str, earned_on: date) -> Stamp:
-    """Date the stamp at noon, which is the same day on phones in neighbouring time zones."""
-    noon = datetime.combine(earned_on, time(12), ZoneInfo(write.household.time_zone))
+    noon = get_stamp_instant(household=write.household, day=earned_on)
     return Stamp(
         household=write.household,
         pet=pet,

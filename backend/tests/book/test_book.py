@@ -34,7 +34,7 @@ def create_stamp(pet, code, year):
 def test_moments_are_the_milestones_and_birthdays_oldest_first(pet):
     create_stamp(pet, "first_walk", 2026)
     create_stamp(pet, "rescued", 2024)
-    create_stamp(pet, "dog_age_1", 2025)
+    save_record(pet, birth_date=date(2024, 5, 1))
 
     moments = request_book(pet).json()["moments"]
 
