@@ -33,13 +33,16 @@ def show_vet_page(request: HttpRequest, token: str) -> HttpResponse:
     link = find_active_link(token=token)
     if link is None:
         return _render_unavailable_page(request)
-    if request.method == "GET":
+    # The app adds this parameter when an owner views the page as the vet.
+    is_owner_preview = "preview" in request.GET
+    if request.method == "GET" and not is_owner_preview:
         mark_link_opened(link=link)
     with timezone.override(ZoneInfo(link.pet.household.time_zone)):
         context = {
             "record": load_pet_record(pet=link.pet, scope=link.scope),
             "expires_at": link.expires_at,
             "files_path": f"{request.path}/files/",
+            "is_owner_preview": is_owner_preview,
         }
         return _render_private_page(request, "vet_links/vet_page.html", context)
 

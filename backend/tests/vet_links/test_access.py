@@ -1,4 +1,6 @@
+import html
 import logging
+import re
 from datetime import timedelta
 
 import pytest
@@ -98,6 +100,40 @@ def test_opening_the_page_is_recorded(pet: Pet) -> None:
     create_browser().get(path)
 
     assert VetLink.objects.get().last_opened_at == timezone.now()
+
+
+def test_the_owners_preview_does_not_count_as_opened(pet: Pet) -> None:
+    _, path = create_link(pet)
+
+    response = create_browser().get(path, {"preview": "1"})
+
+    assert "Toby" in response.text
+    assert VetLink.objects.get().last_opened_at is None
+
+
+@pytest.mark.parametrize("language", ["es", "en"])
+@pytest.mark.parametrize(("query", "is_opened"), [({"preview": "1"}, False), ({}, True)])
+def test_switching_language_counts_as_opened_except_in_the_owners_preview(
+    pet: Pet, language: str, query: dict[str, str], is_opened: bool
+) -> None:
+    _, path = create_link(pet)
+    page = create_browser().get(path, {**query, "language": language}).text
+    [switch_query] = re.findall(r'href="(\?language=[^"]+)"', page)
+    VetLink.objects.update(last_opened_at=None)
+
+    create_browser().get(path + html.unescape(switch_query))
+
+    assert (VetLink.objects.get().last_opened_at is not None) is is_opened
+
+
+def test_opening_a_document_does_not_count_as_opened(pet: Pet) -> None:
+    document = create_record(Document, pet)
+    _, path = create_link(pet, scope="full")
+
+    response = create_browser().get(f"{path}/files/{document.file_id}")
+
+    assert response.status_code == 200
+    assert VetLink.objects.get().last_opened_at is None
 
 
 def test_logs_omit_the_token(pet: Pet) -> None:

@@ -106,6 +106,14 @@ describe('a vet link', () => {
     expect(device.calls.sharedTexts).toEqual([expect.stringMatching(URL_PATTERN)])
   })
 
+  it('is previewed with the parameter that does not count as opened', async () => {
+    const { pressControl, device } = await createLink()
+
+    await pressControl('See what the vet sees')
+
+    expect(device.calls.openedWebPages).toEqual([expect.stringMatching(/\/vet\/\w+\?preview=1$/)])
+  })
+
   it('can be copied again after a restart', async () => {
     const copyText = jest.spyOn(Clipboard, 'setStringAsync').mockResolvedValue(true)
     const { pressControl, restart, user, t } = await createLink()

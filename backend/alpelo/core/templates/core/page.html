@@ -15,9 +15,9 @@
       <nav>
         <span class="brand">{% include "core/logo.svg" %}AlPelo</span>
         {% if language == "es" %}
-          <a href="?language=en" lang="en">English</a>
+          <a href="?language=en{% if is_owner_preview %}&amp;preview=1{% endif %}" lang="en">English</a>
         {% else %}
-          <a href="?language=es" lang="es">Español</a>
+          <a href="?language=es{% if is_owner_preview %}&amp;preview=1{% endif %}" lang="es">Español</a>
         {% endif %}
       </nav>
       {% block header %}{% endblock %}

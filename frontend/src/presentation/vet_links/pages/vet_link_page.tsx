@@ -34,7 +34,8 @@ export function VetLinkPage({ route, navigation }: PageProps<'VetLink'>): ReactN
   const { revokeLink } = useVetLinkActions()
   const link = links?.find(({ id }) => id === linkId)
 
-  const opening = useAction((pageUrl: string) => device.links.openWebPage(pageUrl))
+  // With `preview`, the server does not record the link as opened.
+  const opening = useAction((pageUrl: string) => device.links.openWebPage(`${pageUrl}?preview=1`))
   const revocation = useAction(async () => {
     const isConfirmed = await confirm({
       title: t('revoke.title'),
