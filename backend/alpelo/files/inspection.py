@@ -1,6 +1,7 @@
 """Determines what an upload really is, whatever its name and declared type say."""
 
 import io
+import re
 import struct
 from dataclasses import dataclass
 
@@ -24,8 +25,12 @@ EXIF_TRANSPOSITIONS: dict[object, Image.Transpose] = {
     7: Image.Transpose.TRANSVERSE,
     8: Image.Transpose.ROTATE_90,
 }
-# Readers accept a PDF whose header and end marker are within this distance of the file's ends.
-PDF_MARKER_RANGE_BYTES = 1024
+# Readers accept a PDF whose header is within this distance of the file's start.
+PDF_HEADER_RANGE_BYTES = 1024
+PDF_END_MARKER = b"%%EOF"
+# An object, the end of a stream or a cross-reference table: the PDF continues after the marker.
+PDF_SYNTAX_PATTERN = re.compile(rb"\d\s+\d+\s+obj\b|\bendstream\b|\bxref\s+\d")
+PDF_SYNTAX_RANGE_BYTES = 64 * 1024
 
 
 @dataclass(frozen=True)
@@ -45,11 +50,25 @@ def inspect_upload(*, content: bytes) -> InspectedFile:
         return _clean_image(content, ContentType.PNG)
     if content.startswith(b"RIFF") and content[8:12] == b"WEBP":
         return _clean_image(content, ContentType.WEBP)
-    if b"%PDF-" in content[:PDF_MARKER_RANGE_BYTES]:
+    if b"%PDF-" in content[:PDF_HEADER_RANGE_BYTES]:
         return InspectedFile(content, ContentType.PDF, _count_pdf_pages(content))
     raise _build_error(
         "file_type_unsupported", _("The file must be a PDF or a JPEG, PNG or WebP photo.")
     )
+
+
+def find_pdf_end(*, content: bytes) -> int | None:
+    """Return the offset after the last end marker, or None if the PDF is truncated.
+
+    A linearized or updated PDF has earlier markers, which more PDF syntax follows. Other trailing
+    data, such as a portal's HTML, is allowed. `test_vectors/pdf_endings.json` tests the app too.
+    """
+    marker_offset = content.rfind(PDF_END_MARKER)
+    if marker_offset < 0:
+        return None
+    end_offset = marker_offset + len(PDF_END_MARKER)
+    trailing_bytes = content[end_offset : end_offset + PDF_SYNTAX_RANGE_BYTES]
+    return None if PDF_SYNTAX_PATTERN.search(trailing_bytes) else end_offset
 
 
 def _clean_image(content: bytes, content_type: ContentType) -> InspectedFile:
@@ -77,10 +96,11 @@ def _clean_image(content: bytes, content_type: ContentType) -> InspectedFile:
 def _count_pdf_pages(content: bytes) -> int | None:
     """Return None for a PDF that needs a password."""
     # pikepdf repairs some truncated files by dropping their last pages.
-    if b"%%EOF" not in content.rstrip(b"\0 \r\n")[-PDF_MARKER_RANGE_BYTES:]:
+    end_offset = find_pdf_end(content=content)
+    if end_offset is None:
         raise _build_damaged_error()
     try:
-        with pikepdf.open(io.BytesIO(content)) as pdf:
+        with pikepdf.open(io.BytesIO(content[:end_offset])) as pdf:
             page_count = len(pdf.pages)
     except pikepdf.PasswordError:
         return None

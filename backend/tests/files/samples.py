@@ -14,12 +14,14 @@ def build_image(image_format: str = "JPEG", **options: Any) -> bytes:
     return output.getvalue()
 
 
-def build_pdf(*, page_count: int = 1, password: str | None = None, padding_bytes: int = 0) -> bytes:
+def build_pdf(
+    *, page_count: int = 1, password: str | None = None, padding_bytes: int = 0, **options: Any
+) -> bytes:
     pdf = pikepdf.new()
     for _ in range(page_count):
         pdf.add_blank_page()
     pdf.Root.Padding = pdf.make_stream(b"0" * padding_bytes)
     encryption = pikepdf.Encryption(user=password, owner=password) if password else None
     output = io.BytesIO()
-    pdf.save(output, encryption=encryption, compress_streams=False)
+    pdf.save(output, encryption=encryption, compress_streams=False, **options)
     return output.getvalue()

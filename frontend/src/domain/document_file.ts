@@ -9,28 +9,47 @@ export const MAXIMUM_PAGE_BYTES = 500 * 1024
 const PAGE_OVERHEAD_BYTES = 2048
 /** The long side of US Letter, the usual paper size in Colombia. */
 const PAGE_LONG_SIDE_POINTS = 792
-/** Readers accept a PDF whose header and end marker are within this distance of the file's ends. */
-const PDF_MARKER_RANGE_BYTES = 1024
-const PADDING_BYTES = [0x00, 0x0a, 0x0d, 0x20]
+/** Readers accept a PDF whose header is within this distance of the file's start. */
+const PDF_HEADER_RANGE_BYTES = 1024
+const PDF_END_MARKER = Array.from('%%EOF', (character) => character.charCodeAt(0))
+const PERCENT_SIGN_BYTE = 0x25
+/** An object, the end of a stream or a cross-reference table: the PDF continues after the marker. */
+const PDF_SYNTAX_PATTERN = /\d\s+\d+\s+obj\b|\bendstream\b|\bxref\s+\d/
+const PDF_SYNTAX_RANGE_BYTES = 64 * 1024
 const MAXIMUM_TITLE_LENGTH = 120
 
 export type PdfProblem = 'empty' | 'notPdf' | 'truncated'
 
 /**
- * Returns why `bytes` cannot be a whole PDF, or null. It reads only the file's ends, so it accepts
- * a protected PDF and takes no time on a large one. The server checks the structure.
+ * Returns why `bytes` cannot be a whole PDF, or null. It parses nothing, so it accepts a protected
+ * PDF and is quick on a large one. The server checks the structure.
+ *
+ * A linearized or updated PDF has earlier end markers, which more PDF syntax follows. Other trailing
+ * data, such as a portal's HTML, is allowed. test_vectors/pdf_endings.json tests the server too.
  */
 export function findPdfProblem(bytes: Uint8Array): PdfProblem | null {
   if (bytes.length === 0) return 'empty'
-  if (!containsMarker(bytes.subarray(0, PDF_MARKER_RANGE_BYTES), '%PDF-')) return 'notPdf'
-  let endIndex = bytes.length
-  while (PADDING_BYTES.includes(bytes[endIndex - 1] ?? -1)) endIndex -= 1
-  const lastBytes = bytes.subarray(0, endIndex).subarray(-PDF_MARKER_RANGE_BYTES)
-  return containsMarker(lastBytes, '%%EOF') ? null : 'truncated'
+  if (!readLatin1(bytes, 0, PDF_HEADER_RANGE_BYTES).includes('%PDF-')) return 'notPdf'
+  const endOffset = findOffsetAfterLastMarker(bytes)
+  if (endOffset === null) return 'truncated'
+  const trailingText = readLatin1(bytes, endOffset, PDF_SYNTAX_RANGE_BYTES)
+  return PDF_SYNTAX_PATTERN.test(trailingText) ? 'truncated' : null
 }
 
-function containsMarker(bytes: Uint8Array, marker: string): boolean {
-  return String.fromCharCode(...bytes).includes(marker)
+/** The native `lastIndexOf` skips to each candidate, so JavaScript does not visit every byte. */
+function findOffsetAfterLastMarker(bytes: Uint8Array): number | null {
+  let offset = bytes.length
+  while (offset > 0) {
+    offset = bytes.lastIndexOf(PERCENT_SIGN_BYTE, offset - 1)
+    const isMarker = PDF_END_MARKER.every((byte, index) => bytes[offset + index] === byte)
+    if (isMarker) return offset + PDF_END_MARKER.length
+  }
+  return null
+}
+
+function readLatin1(bytes: Uint8Array, offset: number, byteCount: number): string {
+  const range = bytes.subarray(offset, offset + byteCount)
+  return Array.from(range, (byte) => String.fromCharCode(byte)).join('')
 }
 
 /** Returns a PDF with one page for each of `jpegs`, in that image's proportions. */

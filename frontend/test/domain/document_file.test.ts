@@ -10,6 +10,7 @@ import {
   MAXIMUM_PAGE_BYTES
 } from '@/domain/document_file'
 
+import vectors from '../../../test_vectors/pdf_endings.json'
 import { SAMPLE_IMAGE_BYTES } from '../e2e/support/sample_files'
 
 const jpeg = new Uint8Array(SAMPLE_IMAGE_BYTES)
@@ -38,10 +39,15 @@ test.each([
   ['a PDF with a prefix and padding', `\n\n%PDF-1.4 content %%EOF${'\0'.repeat(5000)}`, null],
   ['an empty file', '', 'empty'],
   ['a web page', '<html>Session expired</html>', 'notPdf'],
-  ['a PDF without its end', '%PDF-1.7 content', 'truncated'],
-  ['a PDF cut after its first revision', `%PDF-1.7 %%EOF${'x'.repeat(5000)}`, 'truncated']
+  ['a PDF without its end', '%PDF-1.7 content', 'truncated']
 ])('findPdfProblem of %s', (_, content, problem) => {
   expect(findPdfProblem(Buffer.from(content))).toBe(problem)
+})
+
+test.each(vectors.cases)('findPdfProblem of a PDF: $title', ({ content, filler, is_complete }) => {
+  const bytes = Buffer.from(content + filler.repeat(vectors.filler_count))
+
+  expect(findPdfProblem(bytes)).toBe(is_complete ? null : 'truncated')
 })
 
 test.each([
