@@ -39,6 +39,8 @@ export type User = Schemas['User']
 export type Role = Membership['role']
 export type Species = Pet['species']
 
+export type PetIdentity = Pick<Pet, 'id' | 'household_id'>
+
 export function getPetId(row: Row): string | null {
   return 'pet_id' in row ? row.pet_id : null
 }

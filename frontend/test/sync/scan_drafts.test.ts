@@ -90,6 +90,16 @@ test('signing out erases the draft, and a later write stores nothing', async () 
   expect(await listDraftData()).toEqual([])
 })
 
+test('deleting the pet erases the draft, and a later write stores nothing', async () => {
+  const { engine, scanDrafts, pet, listDraftData } = await setUpDraft()
+  await engine.writer.deleteRecord('pets', pet)
+
+  await engine.sender.sendAll()
+  await scanDrafts.saveDraft(pet, buildDraft('third'))
+
+  expect(await listDraftData()).toEqual([])
+})
+
 test('losing the household erases the draft, and a later write stores nothing', async () => {
   const { engine, scanDrafts, pet, listDraftData } = await setUpDraft()
 

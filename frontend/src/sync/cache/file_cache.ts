@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla'
 
 import type { ApiClient } from '@/api/api_client'
-import type { PetDocument, Row } from '@/domain/records'
+import type { PetDocument, PetIdentity, Row } from '@/domain/records'
 import type { FileStore } from '@/platform/file_store'
 import { throwStorageError } from '@/platform/storage_error'
 
@@ -26,6 +26,15 @@ export function getAccountDirectory(userId: string): string {
 
 export function getHouseholdDirectory(userId: string, householdId: string): string {
   return `${getAccountDirectory(userId)}/${householdId}`
+}
+
+export function getScanDraftDirectory(userId: string, pet: PetIdentity): string {
+  return `${getHouseholdDirectory(userId, pet.household_id)}/scan_drafts/${pet.id}`
+}
+
+/** Holds the household's latest generated PDF, in a subdirectory named after its pet's id. */
+export function getReportDirectory(userId: string, householdId: string): string {
+  return `${getHouseholdDirectory(userId, householdId)}/reports`
 }
 
 export function getDocumentFile(document: PetDocument): FileReference {
@@ -111,6 +120,15 @@ export class FileCache {
         await files.writeBytes(path, bytes).catch(throwStorageError)
       }
     }
+  }
+
+  /** Deletes `references`, the pet's scan draft pages and report, and the copy that sharing left. */
+  async deletePetFiles(pet: PetIdentity, references: FileReference[]): Promise<void> {
+    const { files, userId } = this.options
+    for (const file of references) await this.deleteFile(file)
+    await files.deletePath(getScanDraftDirectory(userId, pet))
+    await files.deletePath(`${getReportDirectory(userId, pet.household_id)}/${pet.id}`)
+    await files.deleteSharedCopy()
   }
 
   async deleteHousehold(householdId: string): Promise<void> {

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex'
 
-import type { RecordType, Row, Schemas } from '@/domain/records'
+import type { PetIdentity, RecordType, Row, Schemas } from '@/domain/records'
 import type { KeyValueStore } from '@/platform/key_value_store'
 
 import { CursorStore, INITIAL_POSITION } from './cursor_store'
@@ -8,8 +8,15 @@ import { getFileReference, type FileCache } from './file_cache'
 import { Outbox } from '../outbox/outbox'
 import { RecordCache, type RowChange, type RowsByType } from './record_cache'
 import { RecordReader } from './record_reader'
-import { SummaryCache, type Summary, type SummaryReference } from './summary_cache'
-import { getAccountPrefix, listKeys } from '../storage/storage_keys'
+import {
+  getBookReference,
+  SummaryCache,
+  type Summary,
+  type SummaryReference
+} from './summary_cache'
+import { getAccountPrefix, getScanDraftKey, listKeys } from '../storage/storage_keys'
+
+const PET_RECORD_TYPES_WITH_FILES = ['vaccines', 'documents'] as const
 
 /** One account's data on this phone. Every change to the cached rows goes through it. */
 export class Replica {
@@ -56,6 +63,11 @@ export class Replica {
     await this.mutex.waitForUnlock()
   }
 
+  /** Returns whether the cached row of `petId` is a tombstone. Queued edits do not count. */
+  isPetDeleted(petId: string): boolean {
+    return Boolean(this.cache.peekRows('pets', {})?.find(({ id }) => id === petId)?.deleted_at)
+  }
+
   /** Stores a row that the server returned outside a pull. */
   storeRow<Type extends RecordType>(recordType: Type, row: Row<Type>): Promise<void> {
     return this.write(async () => {
@@ -66,6 +78,7 @@ export class Replica {
   storeSummary(reference: SummaryReference, summary: Summary): Promise<void> {
     return this.write(async () => {
       if (!this.cursors.getPosition(reference.householdId)) return
+      if (reference.petId && this.isPetDeleted(reference.petId)) return
       await this.summaries.putSummary(reference, summary)
     })
   }
@@ -119,6 +132,26 @@ export class Replica {
     const changes = await this.cache.putRows(rowsByType)
     this.reader.markChanged([...new Set(changes.map((change) => change.recordType))])
     await this.deleteReplacedFiles(changes)
+    // A page that is sent again after an interruption has no `changes`, but must still erase.
+    for (const pet of rowsByType.pets ?? []) {
+      if (pet.deleted_at && this.isPetDeleted(pet.id)) await this.erasePetData(pet)
+    }
+  }
+
+  /** The pet's rows stay for Undo, after which its files and book are downloaded again. */
+  private async erasePetData(pet: PetIdentity): Promise<void> {
+    const filter = { householdId: pet.household_id, petId: pet.id }
+    const rows: Row[] = []
+    for (const recordType of PET_RECORD_TYPES_WITH_FILES) {
+      await this.cache.loadRows(recordType, filter)
+      rows.push(...(this.cache.peekRows(recordType, filter) ?? []))
+    }
+    const files = rows
+      .flatMap((row) => getFileReference(row) ?? [])
+      .filter((file) => !this.outbox.hasUpload(file.key))
+    await this.summaries.deleteSummary(getBookReference(pet))
+    await this.storage.multiRemove([getScanDraftKey(this.userId, pet)])
+    await this.fileCache.deletePetFiles(pet, files)
   }
 
   private async deleteRows(householdId: string): Promise<void> {

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla'
 
+import type { PetIdentity } from '@/domain/records'
 import type { KeyValueStore } from '@/platform/key_value_store'
 
 import { listKeys, parseStoredJson } from '../storage/storage_keys'
@@ -12,11 +13,17 @@ export interface SummaryReference {
   householdId: string
   /** The API path, with its leading slash. */
   path: string
+  /** Set for a summary of one pet, which is deleted with that pet. */
+  petId?: string
 }
 
 export interface Summary {
   etag: string
   body: unknown
+}
+
+export function getBookReference(pet: PetIdentity): SummaryReference {
+  return { householdId: pet.household_id, path: `/pets/${pet.id}/book`, petId: pet.id }
 }
 
 export function getSummaryName({ householdId, path }: SummaryReference): string {

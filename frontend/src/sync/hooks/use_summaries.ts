@@ -3,7 +3,12 @@ import { useStore } from 'zustand'
 
 import type { Book, MonthlyTotal, Pet } from '@/domain/records'
 
-import { getSummaryName, SUMMARY_KEY, type SummaryReference } from '../cache/summary_cache'
+import {
+  getBookReference,
+  getSummaryName,
+  SUMMARY_KEY,
+  type SummaryReference
+} from '../cache/summary_cache'
 import { useAccount } from './use_account'
 import { useHousehold } from './use_household'
 import type { LoadState } from './use_records'
@@ -27,7 +32,7 @@ export function useExpenseTotals(options?: SummaryOptions): SummaryResult<Monthl
 }
 
 export function useBook(pet: Pet, options?: SummaryOptions): SummaryResult<Book> {
-  return useSummary({ householdId: pet.household_id, path: `/pets/${pet.id}/book` }, options)
+  return useSummary(getBookReference(pet), options)
 }
 
 /** Returns the phone's copy at once, and refreshes it after each pull and reconnection. */

@@ -2,7 +2,7 @@ import type { ApiClient } from '@/api/api_client'
 import type { Schemas } from '@/domain/records'
 import type { FileStore } from '@/platform/file_store'
 
-import { getHouseholdDirectory } from '../cache/file_cache'
+import { getReportDirectory } from '../cache/file_cache'
 
 const POLL_INTERVAL_MS = 1000
 const DELAYED_AFTER_POLL_COUNT = 20
@@ -35,8 +35,8 @@ export async function downloadReport(options: DownloadReportOptions): Promise<Re
   await waitUntilReady(report, options)
 
   onStep('downloading')
-  const directoryPath = `${getHouseholdDirectory(userId, householdId)}/reports`
-  const path = `${directoryPath}/${report.id}.pdf`
+  const directoryPath = getReportDirectory(userId, householdId)
+  const path = `${directoryPath}/${request.pet_id}/${report.id}.pdf`
   await files.deletePath(directoryPath)
   await api.transfer(`/reports/${report.id}/pdf`, (transfer) => files.download(path, transfer))
   const uri = await files.getUri(path)

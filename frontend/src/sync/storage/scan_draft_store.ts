@@ -1,11 +1,11 @@
-import type { Pet, PetDocument } from '@/domain/records'
+import type { PetDocument, PetIdentity } from '@/domain/records'
 import type { FileStore } from '@/platform/file_store'
 import type { KeyValueStore } from '@/platform/key_value_store'
 import { throwStorageError } from '@/platform/storage_error'
 
-import { getHouseholdDirectory } from '../cache/file_cache'
+import { getScanDraftDirectory } from '../cache/file_cache'
 import type { Replica } from '../cache/replica'
-import { getAccountPrefix, parseStoredJson } from './storage_keys'
+import { getScanDraftKey, parseStoredJson } from './storage_keys'
 
 /** A document that is being scanned. Each page is a JPEG. */
 export interface ScanDraft {
@@ -17,8 +17,6 @@ export interface ScanDraft {
 interface StoredScanDraft extends Omit<ScanDraft, 'pages'> {
   pages: { path: string; byteCount: number }[]
 }
-
-type PetIdentity = Pick<Pet, 'id' | 'household_id'>
 
 interface ScanDraftStoreOptions {
   storage: KeyValueStore
@@ -76,11 +74,12 @@ export class ScanDraftStore {
     this.isClosed = true
   }
 
-  /** The replica erases a lost household under the same mutex, so no write can follow that. */
+  /** The replica erases a lost household or a deleted pet under the same mutex, so no write follows. */
   private write(pet: PetIdentity, action: () => Promise<void>): Promise<void> {
-    const { mutex, cursors } = this.options.replica
-    return mutex.runExclusive(async () => {
-      if (!this.isClosed && cursors.getPosition(pet.household_id)) await action()
+    const { replica } = this.options
+    return replica.mutex.runExclusive(async () => {
+      if (this.isClosed || !replica.cursors.getPosition(pet.household_id)) return
+      if (!replica.isPetDeleted(pet.id)) await action()
     })
   }
 
@@ -101,10 +100,10 @@ export class ScanDraftStore {
   }
 
   private getKey(pet: PetIdentity): string {
-    return `${getAccountPrefix(this.options.userId, 'scan_drafts/')}${pet.household_id}/${pet.id}`
+    return getScanDraftKey(this.options.userId, pet)
   }
 
   private getDirectory(pet: PetIdentity): string {
-    return `${getHouseholdDirectory(this.options.userId, pet.household_id)}/scan_drafts/${pet.id}`
+    return getScanDraftDirectory(this.options.userId, pet)
   }
 }

@@ -1,3 +1,4 @@
+import type { PetIdentity } from '@/domain/records'
 import type { KeyValueStore } from '@/platform/key_value_store'
 
 /** Part of every key. A release that changes a stored format raises it and migrates old keys. */
@@ -11,6 +12,10 @@ export type AccountSection =
 
 export function getAccountPrefix(userId: string, section: AccountSection | '' = ''): string {
   return `${FORMAT_VERSION}/accounts/${userId}/${section}`
+}
+
+export function getScanDraftKey(userId: string, pet: PetIdentity): string {
+  return `${getAccountPrefix(userId, 'scan_drafts/')}${pet.household_id}/${pet.id}`
 }
 
 export async function listKeys(storage: KeyValueStore, prefix: string): Promise<string[]> {
