@@ -11,7 +11,8 @@ export interface StampSlot {
   rule: StampRule | null
   /** Null while the slot is locked. */
   stamp: Stamp | null
-  progress: number
+  /** Null for an inactive pet, to which the server awards no stamp. */
+  progress: number | null
   /** False for Rescued, Welcome and the stamps earned before the pet's species was corrected. */
   isCounted: boolean
 }
@@ -45,7 +46,8 @@ export function buildAlbum(
     .map((definition) => {
       const rule = catalog.stamp_rules.find(({ code }) => code === definition.rule) ?? null
       const stamp = stampsByCode.get(definition.code) ?? null
-      const progress = rule && !stamp ? measureProgress(rule, { ...input, earnedCount }) : 0
+      const stepCount = rule && !stamp ? measureProgress(rule, { ...input, earnedCount }) : 0
+      const progress = input.pet.active ? stepCount : null
       return { definition, rule, stamp, progress, isCounted: slotCodes.includes(definition.code) }
     })
   return { slots, earnedCount, slotCount: slotCodes.length }
@@ -54,7 +56,8 @@ export function buildAlbum(
 /** Returns the locked slot that the fewest records would fill, else an unclaimed milestone. */
 export function findNextSlot({ slots }: StampAlbum): StampSlot | undefined {
   const lockedSlots = slots.filter(({ stamp }) => !stamp)
-  const countMissing = ({ rule, progress }: StampSlot): number => (rule?.threshold ?? 1) - progress
+  const countMissing = ({ rule, progress }: StampSlot): number =>
+    (rule?.threshold ?? 1) - (progress ?? 0)
   const [nearestSlot] = lockedSlots
     .filter(({ rule }) => rule && rule.type !== 'age')
     .sort((first, second) => countMissing(first) - countMissing(second))

@@ -43,6 +43,16 @@ describe('album', () => {
     expect(await screen.findByText('Log the weight on 3 different days.')).toBeOnTheScreen()
   })
 
+  it('neither counts nor promises a birthday of an inactive pet', async () => {
+    const { press, server } = await openStampsTab()
+    server.records.updateRow('pets', SAMPLE_PET_ID, { active: false, birth_date: '2025-06-01' })
+
+    await press('One candle, No stamp')
+
+    expect(await screen.findByText(/^The album is kept just as it was/)).toBeOnTheScreen()
+    expect(screen.queryByText(/next sync/)).toBeNull()
+  })
+
   it('keeps a milestone claimed offline and sends it later', async () => {
     const { press, server, goOffline, goOnline } = await openStampsTab()
     goOffline()

@@ -15,6 +15,8 @@ export const stamps = defineTranslations({
       progress: '{{progress}} de {{threshold}}',
       achieved: 'Reto cumplido: {{hint}}',
       unclaimed: 'Sin reclamar',
+      unearned: 'Sin sello',
+      inactivePet: 'Su álbum se conserva tal como quedó, con todos los sellos que ganó.',
       awaitingServer: '¡Ya casi! El sello llega al sincronizar.',
       editProfile: 'Editar su perfil'
     },
@@ -47,6 +49,8 @@ export const stamps = defineTranslations({
       progress: '{{progress}} of {{threshold}}',
       achieved: 'Challenge completed: {{hint}}',
       unclaimed: 'Not claimed',
+      unearned: 'No stamp',
+      inactivePet: 'The album is kept just as it was, with every stamp earned.',
       awaitingServer: 'Almost! The stamp arrives with the next sync.',
       editProfile: 'Edit the profile'
     },

@@ -16,5 +16,6 @@ export function useSlotText({ definition, rule, stamp, progress }: StampSlot): S
 
   if (stamp) return { title, status: formatDate(getStampDate(stamp), 'long') }
   if (!rule) return { title, status: t('slot.unclaimed') }
+  if (progress === null) return { title, status: t('slot.unearned') }
   return { title, status: t('slot.progress', { progress, threshold: rule.threshold }) }
 }

@@ -46,6 +46,7 @@ export function SlotDescription({ slot }: SlotDescriptionProps): ReactNode {
       </View>
     )
   }
+  if (progress === null) return <AppText align="center">{t('slot.inactivePet')}</AppText>
   if (!rule) return <AppText align="center">{t('claim.explanation')}</AppText>
 
   return (
