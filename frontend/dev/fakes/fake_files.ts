@@ -54,10 +54,6 @@ export function createFakeFiles(
       return bytes && uriCodec.createUri(path, bytes)
     },
 
-    async listFileNames(directoryPath) {
-      return (await listDescendants(directoryPath)).filter((name) => !name.includes('/'))
-    },
-
     async deletePath(path) {
       const descendants = await listDescendants(path)
       await table.deleteKeys([path, ...descendants.map((name) => `${path}/${name}`)])

@@ -24,8 +24,6 @@ export interface TransferResponse {
 export interface FileStore {
   /** Returns a URI that image and PDF views can load, or null when `path` does not exist. */
   getUri(path: string): Promise<string | null>
-  /** Returns the names of the files directly in `directoryPath`; empty when it does not exist. */
-  listFileNames(directoryPath: string): Promise<string[]>
   /** Reads a URI returned by `getUri`, a picker, the camera or the image editor. */
   readBytes(uri: string): Promise<Uint8Array>
   writeBytes(path: string, bytes: Uint8Array): Promise<void>

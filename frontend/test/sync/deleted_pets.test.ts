@@ -25,7 +25,8 @@ async function setUpDownloads() {
     vaccines: [buildVaccine({ sticker_key: sticker.key })]
   })
   const { server, engine, pet } = fixture
-  for (const file of [getDocumentFile(document), getDocumentFile(otherDocument), sticker]) {
+  const files = [getDocumentFile(document), getDocumentFile(otherDocument), sticker]
+  for (const file of files) {
     server.files.set(file.key, { contentType: 'application/pdf', bytes: Buffer.from(file.key) })
     await engine.fileCache.openFile(file)
   }
@@ -33,8 +34,10 @@ async function setUpDownloads() {
 
   const deletePetOnServer = () =>
     server.records.updateRow('pets', SAMPLE_PET_ID, { deleted_at: '2027-01-14T15:00:00Z' })
-  const listFileKeys = async () =>
-    (await engine.fileCache.listStoredKeys(SAMPLE_HOUSEHOLD_ID)).sort()
+  const listFileKeys = async () => {
+    const isStored = await Promise.all(files.map((file) => engine.fileCache.hasFile(file)))
+    return files.filter((_, index) => isStored[index]).map((file) => file.key)
+  }
   const listSummaryKeys = async () =>
     (await fixture.device.storage.getAllKeys()).filter((key) => key.includes('/summaries/'))
   return { ...fixture, deletePetOnServer, listFileKeys, listSummaryKeys }

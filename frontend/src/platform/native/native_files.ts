@@ -123,12 +123,6 @@ export const nativeFiles: FileStore = {
     return file.exists ? file.uri : null
   },
 
-  async listFileNames(directoryPath) {
-    const directory = getDocumentDirectory(directoryPath)
-    const entries = directory.exists ? directory.list() : []
-    return entries.filter((entry) => entry instanceof File).map((file) => file.name)
-  },
-
   readBytes: async (uri) => new File(uri).bytes(),
   writeBytes: writeContent,
   writeText: writeContent,

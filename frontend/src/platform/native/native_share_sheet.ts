@@ -3,7 +3,7 @@ import { shareAsync } from 'expo-sharing'
 import { Share } from 'react-native'
 
 import type { ShareSheet } from '../share_sheet'
-import { getDocumentFile, SHARE_DIRECTORY_NAME } from './native_files'
+import { getDocumentFile, nativeFiles, SHARE_DIRECTORY_NAME } from './native_files'
 
 /** File names are limited to 255 bytes, and a character takes up to 4. */
 const MAXIMUM_BASE_NAME_LENGTH = 60
@@ -25,8 +25,8 @@ export const nativeShareSheet: ShareSheet = {
 
   async shareFile({ path, fileName, contentType }) {
     // The receiving app can read the copy after the sheet closes, so it stays until the next share.
+    await nativeFiles.deleteSharedCopy()
     const directory = new Directory(Paths.cache, SHARE_DIRECTORY_NAME)
-    if (directory.exists) directory.delete()
     directory.create()
     const copy = new File(directory, sanitizeFileName(fileName))
     await getDocumentFile(path).copy(copy)

@@ -83,11 +83,6 @@ export class FileCache {
     return uri
   }
 
-  async listStoredKeys(householdId: string): Promise<string[]> {
-    const fileNames = await this.options.files.listFileNames(this.getDirectory(householdId))
-    return fileNames.map((fileName) => fileName.replace(/\.\w+$/, ''))
-  }
-
   async uploadFile(file: FileReference): Promise<void> {
     const { api, files } = this.options
     await this.trackProgress(file, (onProgress) =>
